@@ -1,0 +1,1 @@
+export const ACCOUNT_ERROR_STATUSES = {} as const;

@@ -1,0 +1,1 @@
+export const CONTENT_ERROR_STATUSES = {} as const;

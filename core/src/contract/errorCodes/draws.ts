@@ -1,0 +1,1 @@
+export const DRAWS_ERROR_STATUSES = {} as const;

@@ -1,0 +1,1 @@
+export const GROUPS_ERROR_STATUSES = {} as const;

@@ -1,0 +1,1 @@
+export const HELP_DESK_ERROR_STATUSES = {} as const;

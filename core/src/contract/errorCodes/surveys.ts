@@ -1,0 +1,1 @@
+export const SURVEYS_ERROR_STATUSES = {} as const;

@@ -1,0 +1,1 @@
+export const WALKS_ERROR_STATUSES = {} as const;

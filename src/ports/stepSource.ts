@@ -1,0 +1,32 @@
+import type {StepSourceName} from '@michikusa/core/contract/steps';
+import type {IsoDate} from '@michikusa/core/rules/calendar';
+
+export type HealthAccess =
+  | 'undetermined'
+  | 'granted'
+  | 'denied'
+  /** The system no longer shows its prompt; only `openSettings` can grant access. */
+  | 'blocked'
+  /** The health store is missing or outdated; `openSettings` opens its store page. */
+  | 'updateRequired'
+  | 'unavailable';
+
+export interface DailyStepTotal {
+  date: IsoDate;
+  steps: number;
+  source: StepSourceName;
+}
+
+export interface StepSource {
+  getAccess(): Promise<HealthAccess>;
+  requestAccess(): Promise<HealthAccess>;
+  openSettings(): Promise<void>;
+  /**
+   * Sensed totals per Japanese day, both bounds inclusive. Days without data or
+   * beyond the store's reach are omitted. A failed read rejects; it never yields 0.
+   */
+  readDailyTotals(
+    firstDate: IsoDate,
+    lastDate: IsoDate,
+  ): Promise<DailyStepTotal[]>;
+}
