@@ -1,0 +1,20 @@
+import foundation from './001_foundation';
+import ledger from './002_ledger';
+import weight from './003_weight';
+import noticesSurveys from './004_notices_surveys';
+import transfer from './005_transfer';
+import walks from './006_walks';
+import groups from './007_groups';
+import staff from './008_staff';
+
+/** SQL scripts, applied in name order. A released script is never edited; add another. */
+export const MIGRATION_SCRIPTS: Record<string, string> = {
+  '001_foundation': foundation,
+  '002_ledger': ledger,
+  '003_weight': weight,
+  '004_notices_surveys': noticesSurveys,
+  '005_transfer': transfer,
+  '006_walks': walks,
+  '007_groups': groups,
+  '008_staff': staff,
+};

@@ -1,0 +1,23 @@
+import type {JobDefinition} from './job';
+
+const EXPIRING_TABLES = [
+  'deletedAccounts',
+  'rateLimits',
+  'sessions',
+  'signInCodes',
+  'staffSessions',
+  'transferCodes',
+] as const;
+
+export const purgeExpiredJob: JobDefinition = {
+  name: 'purge_expired',
+  schedule: '20 * * * *',
+  async run({db, clock}) {
+    for (const table of EXPIRING_TABLES) {
+      await db
+        .deleteFrom(table)
+        .where('expiresAt', '<=', clock.now())
+        .execute();
+    }
+  },
+};

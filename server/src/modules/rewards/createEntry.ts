@@ -1,0 +1,143 @@
+import {ApiError} from '@michikusa/core/contract/errors';
+import type {
+  EntryReceipt,
+  EntryRequest,
+} from '@michikusa/core/contract/rewards';
+import {
+  getDrawEligibility,
+  MIN_DRAW_AGE,
+  type DrawEligibility,
+} from '@michikusa/core/rules/eligibility';
+import {sql} from 'kysely';
+import type {ServerContext} from '../../context';
+import type {DatabaseTransaction} from '../../db/database';
+import {assertSameRequest, createIdReusedError} from '../../http/idempotency';
+import {requireFound} from '../../http/requireFound';
+import {getPointSummary} from '../../ledger/balances';
+import {lockWalker} from '../../ledger/postings';
+import {getProfile} from '../profile/queries';
+import {getRewardStatus} from './status';
+
+function assertEligible(
+  eligibility: DrawEligibility,
+  isAgeConfirmed: boolean,
+): void {
+  if (eligibility === 'underAge') {
+    throw new ApiError(
+      'under_age',
+      `The walker is under ${MIN_DRAW_AGE} in the year of the draw`,
+    );
+  }
+  if (eligibility === 'notAffiliated') {
+    throw new ApiError('not_affiliated', "The walker's affiliation is none");
+  }
+  if (eligibility === 'needsAgeConfirmation' && !isAgeConfirmed) {
+    throw new ApiError(
+      'age_confirmation_required',
+      `isAgeConfirmed must be true for a walker who turns ${MIN_DRAW_AGE} in the year of the draw`,
+    );
+  }
+}
+
+/** Adds the tickets under the walker's entry number, allocating one on the first entry. */
+async function addEntrantTickets(
+  trx: DatabaseTransaction,
+  walkerId: string,
+  request: EntryRequest,
+): Promise<number> {
+  const {rewardId, tickets, isAgeConfirmed} = request;
+  const entrant = await trx
+    .updateTable('rewardEntrants')
+    .set({
+      tickets: sql`tickets + ${tickets}`,
+      isAgeConfirmed: sql`is_age_confirmed or ${isAgeConfirmed}`,
+    })
+    .where('walkerId', '=', walkerId)
+    .where('rewardId', '=', rewardId)
+    .returning('entryNumber')
+    .executeTakeFirst();
+  if (entrant) {
+    return entrant.entryNumber;
+  }
+  const {entryNumber} = await trx
+    .updateTable('rewards')
+    .set(eb => ({entrantCount: eb('entrantCount', '+', 1)}))
+    .where('id', '=', rewardId)
+    .returning('entrantCount as entryNumber')
+    .executeTakeFirstOrThrow();
+  await trx
+    .insertInto('rewardEntrants')
+    .values({rewardId, entryNumber, walkerId, tickets, isAgeConfirmed})
+    .execute();
+  return entryNumber;
+}
+
+export function createEntry(
+  {db, clock}: Pick<ServerContext, 'db' | 'clock'>,
+  walkerId: string,
+  request: EntryRequest,
+): Promise<EntryReceipt> {
+  const {id, rewardId, tickets} = request;
+  return db.transaction().execute(async trx => {
+    await lockWalker(trx, walkerId);
+    const stored = await trx
+      .selectFrom('rewardEntries')
+      .selectAll()
+      .where('id', '=', id)
+      .executeTakeFirst();
+    if (stored) {
+      assertSameRequest({...request, walkerId}, stored);
+      return {
+        ...request,
+        entryNumber: stored.entryNumber,
+        ticketsRemaining: stored.ticketsRemaining,
+      };
+    }
+
+    // A draw and a cancellation take the same lock, so no entry lands after either.
+    const row = await trx
+      .selectFrom('rewards')
+      .select(['drawAt', 'drawnAt', 'cancelledAt'])
+      .where('id', '=', rewardId)
+      .where('publishAt', '<=', clock.now())
+      .forNoKeyUpdate()
+      .executeTakeFirst();
+    const reward = requireFound(row, `Reward ${rewardId}`);
+    const now = clock.now();
+    if (getRewardStatus(reward, now) !== 'open') {
+      throw new ApiError(
+        'reward_closed',
+        `Reward ${rewardId} no longer takes entries`,
+      );
+    }
+    assertEligible(
+      getDrawEligibility(await getProfile(trx, walkerId), reward.drawAt),
+      request.isAgeConfirmed,
+    );
+
+    const summary = await getPointSummary(trx, walkerId, now);
+    const ticketsRemaining = summary.tickets - tickets;
+    if (ticketsRemaining < 0) {
+      throw new ApiError(
+        'insufficient_tickets',
+        `tickets ${tickets} exceeds the ${summary.tickets} held`,
+        {tickets: summary.tickets},
+      );
+    }
+
+    const entryNumber = await addEntrantTickets(trx, walkerId, request);
+    await trx
+      .insertInto('rewardEntries')
+      .values({
+        ...request,
+        walkerId,
+        entryNumber,
+        ticketsRemaining,
+        createdAt: now,
+      })
+      .onConflict(conflict => conflict.doNothing())
+      .returning('id')
+      .executeTakeFirstOrThrow(() => createIdReusedError(id));
+    return {...request, entryNumber, ticketsRemaining};
+  });
+}

@@ -1,0 +1,71 @@
+import {ApiError} from '@michikusa/core/contract/errors';
+import {
+  MAX_SIGN_IN_CODE_ATTEMPTS,
+  SIGN_IN_CODE_LENGTH,
+  SIGN_IN_CODE_LIFETIME_MINUTES,
+} from '@michikusa/core/contract/signIn';
+import {addMilliseconds, MINUTE_MS} from '@michikusa/core/rules/calendar';
+import type {ServerContext} from '../../context';
+import {DIGIT_ALPHABET, generateCode, hashSecret} from '../../security/secrets';
+
+/** Stores a new one-time code for `contact`, cancelling the previous one. */
+export async function issueSignInCode(
+  context: ServerContext,
+  contact: string,
+): Promise<string> {
+  const code = generateCode(DIGIT_ALPHABET, SIGN_IN_CODE_LENGTH);
+  const codeState = {
+    codeHash: hashSecret(context.settings, `${contact}:${code}`),
+    attemptCount: 0,
+    expiresAt: addMilliseconds(
+      context.clock.now(),
+      SIGN_IN_CODE_LIFETIME_MINUTES * MINUTE_MS,
+    ),
+  };
+  await context.db
+    .insertInto('signInCodes')
+    .values({contactHash: hashSecret(context.settings, contact), ...codeState})
+    .onConflict(conflict =>
+      conflict.column('contactHash').doUpdateSet(codeState),
+    )
+    .execute();
+  return code;
+}
+
+/** Spends one attempt, and the code itself if it matches. */
+export async function consumeSignInCode(
+  context: ServerContext,
+  contact: string,
+  code: string,
+): Promise<void> {
+  const contactHash = hashSecret(context.settings, contact);
+  // The transaction commits on a mismatch too, so that the attempt is counted.
+  const isMatch = await context.db.transaction().execute(async trx => {
+    const stored = await trx
+      .updateTable('signInCodes')
+      .set(eb => ({attemptCount: eb('attemptCount', '+', 1)}))
+      .where('contactHash', '=', contactHash)
+      .where('attemptCount', '<', MAX_SIGN_IN_CODE_ATTEMPTS)
+      .where('expiresAt', '>', context.clock.now())
+      .returning('codeHash')
+      .executeTakeFirst();
+    if (
+      !stored?.codeHash.equals(
+        hashSecret(context.settings, `${contact}:${code}`),
+      )
+    ) {
+      return false;
+    }
+    await trx
+      .deleteFrom('signInCodes')
+      .where('contactHash', '=', contactHash)
+      .execute();
+    return true;
+  });
+  if (!isMatch) {
+    throw new ApiError(
+      'invalid_sign_in_code',
+      'code is wrong, expired, used or out of attempts',
+    );
+  }
+}
