@@ -2,7 +2,7 @@ import type {FastifyInstance} from 'fastify';
 import type {ServerContext} from '../context';
 import {registerAccountRoutes} from './account/routes';
 import {registerAuditLogRoutes} from './auditLog/routes';
-import {registerBackofficeRoutes} from './backoffice/routes';
+import {registerBackofficeFileRoutes} from './backofficeFiles/routes';
 import {registerCityRoutes} from './city/routes';
 import {registerCitySettingsRoutes} from './citySettings/routes';
 import {registerCourseRoutes} from './courses/routes';
@@ -42,7 +42,7 @@ type RouteRegistrar = (
 export const ROUTE_REGISTRARS: RouteRegistrar[] = [
   registerAccountRoutes,
   registerAuditLogRoutes,
-  registerBackofficeRoutes,
+  registerBackofficeFileRoutes,
   registerCityRoutes,
   registerCitySettingsRoutes,
   registerCourseRoutes,
