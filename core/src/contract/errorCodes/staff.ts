@@ -1,1 +1,3 @@
-export const STAFF_ERROR_STATUSES = {} as const;
+export const STAFF_ERROR_STATUSES = {
+  invalid_credentials: 400,
+} as const;

@@ -3,13 +3,16 @@ import type {FastifyInstance} from 'fastify';
 import type {ServerContext} from '../../context';
 import {addRoute} from '../../http/router';
 import {requireFound} from '../../http/requireFound';
+import {registerImageUploadRoutes} from './uploadRoutes';
 
 export function registerImageRoutes(
   app: FastifyInstance,
-  {db}: ServerContext,
+  context: ServerContext,
 ): void {
+  registerImageUploadRoutes(app, context);
+
   addRoute(app, imageRoutes.getImage, async ({params, reply}) => {
-    const row = await db
+    const row = await context.db
       .selectFrom('images')
       .select(['contentType', 'content'])
       .where('id', '=', params.id)

@@ -1,12 +1,14 @@
 import {ApiError} from '@michikusa/core/contract/errors';
 import type {StaffRole} from '@michikusa/core/contract/route';
+import {CSRF_HEADER} from '@michikusa/core/contract/staff/session';
 import {addMilliseconds, HOUR_MS} from '@michikusa/core/rules/calendar';
 import type {FastifyRequest} from 'fastify';
 import type {ServerContext, ServerSettings} from '../../context';
+import type {Database} from '../../db/database';
 import {generateToken, hashSecret, hashToken} from '../../security/secrets';
 
 export const STAFF_SESSION_COOKIE = 'michikusa_staff';
-export const CSRF_HEADER = 'x-csrf-token';
+export {CSRF_HEADER};
 
 const STAFF_SESSION_LIFETIME_MS = 12 * HOUR_MS;
 
@@ -38,11 +40,25 @@ export async function createStaffSession(
   return {token, csrfToken: deriveCsrfToken(context.settings, token)};
 }
 
+export async function deleteStaffSession(
+  db: Database,
+  token: string,
+): Promise<void> {
+  await db
+    .deleteFrom('staffSessions')
+    .where('tokenHash', '=', hashToken(token))
+    .execute();
+}
+
+export function getSessionToken(request: FastifyRequest): string {
+  return request.cookies[STAFF_SESSION_COOKIE] ?? '';
+}
+
 export async function authenticateStaff(
   context: ServerContext,
   request: FastifyRequest,
 ): Promise<StaffIdentity> {
-  const token = request.cookies[STAFF_SESSION_COOKIE] ?? '';
+  const token = getSessionToken(request);
   const staff = await context.db
     .selectFrom('staffSessions')
     .innerJoin('staffMembers', 'staffMembers.id', 'staffSessions.staffId')

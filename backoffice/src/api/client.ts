@@ -1,0 +1,87 @@
+import {
+  ERROR_STATUSES,
+  type ErrorCode,
+} from '@michikusa/core/contract/errorCodes';
+import {
+  ApiError,
+  errorResponseSchema,
+  type ErrorDetails,
+} from '@michikusa/core/contract/errors';
+import type {
+  RouteDefinition,
+  RouteGroup,
+  RouteResponse,
+} from '@michikusa/core/contract/route';
+import {
+  buildPath,
+  createRouteClient,
+  type UntypedRequest,
+} from '@michikusa/core/contract/routeClient';
+import {CSRF_HEADER} from '@michikusa/core/contract/staff/session';
+import axios from 'axios';
+import {i18nProvider} from '../i18n/i18nProvider';
+
+const REQUEST_TIMEOUT_MS = 120_000;
+
+const httpClient = axios.create({
+  timeout: REQUEST_TIMEOUT_MS,
+  paramsSerializer: {indexes: null},
+});
+
+export function setCsrfToken(csrfToken: string): void {
+  httpClient.defaults.headers.common[CSRF_HEADER] = csrfToken;
+}
+
+/** react-admin displays `error.message`, so here it is the translation of `errors.<code>`. */
+export function createTranslatedError(code: ErrorCode, details?: ErrorDetails) {
+  const message = i18nProvider.translate(`errors.${code}`, {
+    ...details,
+    _: i18nProvider.translate('errors.invalid_request'),
+  });
+  return new ApiError(code, message, details);
+}
+
+export function hasErrorCode(error: unknown, code: ErrorCode): boolean {
+  return error instanceof ApiError && error.code === code;
+}
+
+function isErrorCode(code: string): code is ErrorCode {
+  return code in ERROR_STATUSES;
+}
+
+function throwApiError(error: unknown): never {
+  const {data} = errorResponseSchema.safeParse(
+    axios.isAxiosError(error) ? error.response?.data : undefined,
+  );
+  throw data && isErrorCode(data.code)
+    ? createTranslatedError(data.code, data.details)
+    : createTranslatedError('unavailable');
+}
+
+/** Call this directly only to upload a `File` or `FormData` as `body`; otherwise use `createApi`. */
+export async function sendRequest<Route extends RouteDefinition>(
+  route: Route,
+  {params, query, body}: UntypedRequest,
+): Promise<RouteResponse<Route>> {
+  const response = await httpClient
+    .request({
+      method: route.method,
+      url: buildPath(route, params),
+      params: query,
+      data: body,
+    })
+    .catch(throwApiError);
+  return response.data;
+}
+
+/** One typed method per route. Each rejects with an `ApiError` whose message is ready to display. */
+export function createApi<Routes extends RouteGroup>(routes: Routes) {
+  return createRouteClient(routes, sendRequest);
+}
+
+export function buildRouteUrl(
+  route: RouteDefinition,
+  {params, query}: UntypedRequest,
+): string {
+  return httpClient.getUri({url: buildPath(route, params), params: query});
+}

@@ -1,0 +1,58 @@
+import type {AuthProvider} from 'react-admin';
+import {hasErrorCode} from '../api/client';
+import {queryClient} from '../api/queryClient';
+import type {FeatureResource, ResourceRoutes} from '../features/feature';
+import {sessionApi, sessionQuery} from './session';
+
+const ROUTE_NAMES_BY_ACTION: Record<string, keyof ResourceRoutes> = {
+  list: 'list',
+  show: 'get',
+  create: 'create',
+  edit: 'update',
+  delete: 'delete',
+};
+
+export function createAuthProvider(resources: FeatureResource[]): AuthProvider {
+  return {
+    async login(body) {
+      await sessionApi.createSession({body});
+      await queryClient.fetchQuery({...sessionQuery, staleTime: 0});
+    },
+
+    // react-admin also calls this when there never was a session, or after it has expired.
+    async logout() {
+      if (queryClient.getQueryData(sessionQuery.queryKey)) {
+        await sessionApi.deleteSession().catch((error: unknown) => {
+          if (!hasErrorCode(error, 'unauthenticated')) {
+            throw error;
+          }
+        });
+      }
+    },
+
+    async checkAuth() {
+      // `message: false` opens the sign-in page without an error notification.
+      await queryClient
+        .ensureQueryData(sessionQuery)
+        .catch((error: unknown) =>
+          Promise.reject(
+            hasErrorCode(error, 'unauthenticated') ? {message: false} : error,
+          ),
+        );
+    },
+
+    async checkError(error) {
+      if (hasErrorCode(error, 'unauthenticated')) {
+        throw error;
+      }
+    },
+
+    async canAccess({resource, action}) {
+      const {role} = await queryClient.ensureQueryData(sessionQuery);
+      const routes = resources.find(({name}) => name === resource)?.routes;
+      const routeName = ROUTE_NAMES_BY_ACTION[action];
+      const access = routeName && routes?.[routeName]?.access;
+      return Array.isArray(access) && access.includes(role);
+    },
+  };
+}

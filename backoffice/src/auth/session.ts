@@ -1,0 +1,35 @@
+import type {StaffRole} from '@michikusa/core/contract/route';
+import {
+  staffSessionRoutes,
+  type StaffSession,
+} from '@michikusa/core/contract/staff/session';
+import {queryOptions} from '@tanstack/react-query';
+import {createContext, use} from 'react';
+import {createApi, setCsrfToken} from '../api/client';
+
+export const sessionApi = createApi(staffSessionRoutes);
+
+export const sessionQuery = queryOptions({
+  queryKey: ['staffSession'],
+  staleTime: Infinity,
+  async queryFn() {
+    const session = await sessionApi.getSession();
+    setCsrfToken(session.csrfToken);
+    return session;
+  },
+});
+
+export const SessionContext = createContext<StaffSession | null>(null);
+
+/** The signed-in staff member. */
+export function useStaffSession(): StaffSession {
+  const session = use(SessionContext);
+  if (!session) {
+    throw new Error('useStaffSession was called outside ConsoleLayout');
+  }
+  return session;
+}
+
+export function useHasRole(roles: readonly StaffRole[]): boolean {
+  return roles.includes(useStaffSession().role);
+}

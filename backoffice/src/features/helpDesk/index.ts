@@ -1,0 +1,5 @@
+import type {Feature} from '../feature';
+import en from './en.json';
+import ja from './ja.json';
+
+export const helpDeskFeature: Feature = {translations: {ja, en}};

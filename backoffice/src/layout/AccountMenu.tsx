@@ -1,0 +1,42 @@
+import AccountCircleOutlined from '@mui/icons-material/AccountCircleOutlined';
+import {Button, Menu, MenuItem} from '@mui/material';
+import {useState} from 'react';
+import {useLogout, useNotify, useTranslate} from 'react-admin';
+import {Link} from 'react-router-dom';
+import {useStaffSession} from '../auth/session';
+
+export function AccountMenu() {
+  const translate = useTranslate();
+  const notify = useNotify();
+  const logout = useLogout();
+  const {name} = useStaffSession();
+  const [anchor, setAnchor] = useState<HTMLElement | null>(null);
+  const closeMenu = () => setAnchor(null);
+
+  function signOut() {
+    closeMenu();
+    logout({}, undefined, false).catch((error: Error) =>
+      notify(error.message, {type: 'error'}),
+    );
+  }
+
+  return (
+    <>
+      <Button
+        variant="outlined"
+        aria-haspopup="menu"
+        aria-expanded={anchor !== null}
+        startIcon={<AccountCircleOutlined />}
+        onClick={event => setAnchor(event.currentTarget)}
+      >
+        {name}
+      </Button>
+      <Menu open={anchor !== null} anchorEl={anchor} onClose={closeMenu}>
+        <MenuItem component={Link} to="/change-password" onClick={closeMenu}>
+          {translate('layout.changePassword')}
+        </MenuItem>
+        <MenuItem onClick={signOut}>{translate('layout.signOut')}</MenuItem>
+      </Menu>
+    </>
+  );
+}

@@ -1,0 +1,13 @@
+import {Box} from '@mui/material';
+import {useFieldValue} from 'react-admin';
+import {useFormatters} from '../i18n/useFormatters';
+
+export function JapanDateTimeField({source}: {source: string}) {
+  const {formatDateTime} = useFormatters();
+  const timestamp: string | null = useFieldValue({source});
+  return timestamp ? (
+    <Box component="time" dateTime={timestamp} whiteSpace="nowrap">
+      {formatDateTime(timestamp)}
+    </Box>
+  ) : null;
+}

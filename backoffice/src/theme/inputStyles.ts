@@ -1,0 +1,72 @@
+import type {Theme, ThemeOptions} from '@mui/material';
+
+export const FIELD_RADIUS = 16;
+
+/** Fields are 48 high, with the label above and a reserved line for the error below. */
+export function createInputStyles({
+  palette,
+}: Theme): ThemeOptions['components'] {
+  const fieldProps = {
+    variant: 'outlined',
+    margin: 'none',
+    size: 'medium',
+    fullWidth: true,
+  } as const;
+  return {
+    MuiTextField: {defaultProps: fieldProps},
+    MuiFormControl: {defaultProps: fieldProps},
+    MuiFormLabel: {
+      styleOverrides: {
+        root: {
+          marginBottom: 6,
+          fontSize: '0.875rem',
+          fontWeight: 700,
+          '&, &.Mui-focused, &.Mui-disabled': {color: palette.text.primary},
+        },
+      },
+    },
+    MuiInputLabel: {
+      defaultProps: {shrink: true},
+      styleOverrides: {
+        root: {
+          position: 'static',
+          transform: 'none',
+          maxWidth: '100%',
+          whiteSpace: 'normal',
+        },
+      },
+    },
+    MuiOutlinedInput: {
+      styleOverrides: {
+        root: {
+          borderRadius: FIELD_RADIUS,
+          backgroundColor: palette.background.paper,
+          '&.Mui-focused .MuiOutlinedInput-notchedOutline': {
+            borderColor: palette.secondary.main,
+          },
+          '&.Mui-disabled': {backgroundColor: palette.background.default},
+        },
+        input: {
+          '&:not(textarea)': {paddingBlock: 12.5},
+          '&.Mui-disabled': {WebkitTextFillColor: palette.text.secondary},
+        },
+        notchedOutline: {
+          top: 0,
+          borderColor: palette.text.disabled,
+          legend: {display: 'none'},
+        },
+      },
+    },
+    MuiFormHelperText: {
+      styleOverrides: {
+        root: {
+          margin: '4px 0 6px',
+          '&.Mui-disabled': {color: palette.text.secondary},
+        },
+      },
+    },
+    MuiSwitch: {defaultProps: {color: 'secondary'}},
+    MuiCheckbox: {defaultProps: {color: 'secondary'}},
+    MuiRadio: {defaultProps: {color: 'secondary'}},
+  };
+}
