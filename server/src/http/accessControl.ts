@@ -19,6 +19,10 @@ declare module 'fastify' {
   }
 }
 
+export function createSuspendedError(walkerId: string): ApiError {
+  return new ApiError('account_suspended', `Walker ${walkerId} is suspended`);
+}
+
 async function authorizeRequest(
   context: ServerContext,
   request: FastifyRequest,
@@ -39,10 +43,7 @@ async function authorizeRequest(
       );
     }
     if (access === 'walker' && isSuspended) {
-      throw new ApiError(
-        'account_suspended',
-        `Walker ${walkerId} is suspended`,
-      );
+      throw createSuspendedError(walkerId);
     }
     return {walkerId};
   }

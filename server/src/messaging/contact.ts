@@ -1,5 +1,5 @@
 import {ApiError} from '@michikusa/core/contract/errors';
-import {normalizeCode} from '@michikusa/core/rules/typedText';
+import {compactText, normalizeCode} from '@michikusa/core/rules/typedText';
 import parsePhoneNumber from 'libphonenumber-js/mobile';
 import {z} from 'zod';
 
@@ -14,10 +14,7 @@ export function isMailAddress(contact: string): boolean {
 
 /** A lower-case mail address or an E.164 Japanese mobile number; null if `typedContact` is neither. */
 export function parseContact(typedContact: string): string | null {
-  const compactContact = typedContact
-    .normalize('NFKC')
-    .replace(/\s/g, '')
-    .toLowerCase();
+  const compactContact = compactText(typedContact).toLowerCase();
   if (isMailAddress(compactContact)) {
     return mailAddressSchema.safeParse(compactContact).data ?? null;
   }

@@ -1,5 +1,7 @@
+import {normalizeIP} from '@fastify/rate-limit';
 import {ApiError} from '@michikusa/core/contract/errors';
 import {addMilliseconds} from '@michikusa/core/rules/calendar';
+import type {FastifyRequest} from 'fastify';
 import {sql} from 'kysely';
 import type {ServerContext} from '../context';
 import {hashSecret} from './secrets';
@@ -8,6 +10,11 @@ export interface RateLimit {
   name: string;
   maxRequests: number;
   windowMs: number;
+}
+
+/** The subject of per-address limits. An IPv6 subscriber controls a whole /64, which counts as one address. */
+export function getClientAddress(request: FastifyRequest): string {
+  return normalizeIP(request.ip);
 }
 
 /**

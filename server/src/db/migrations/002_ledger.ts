@@ -41,11 +41,13 @@ begin
   if tg_op = 'DELETE' and not exists (select from walkers where id = old.walker_id) then
     return old;
   end if;
-  raise exception 'ledger_entries is append-only: % refused for id %', tg_op, old.id;
+  raise exception 'ledger_entries is append-only: % refused', tg_op;
 end $$;
 
 create trigger ledger_entries_append_only before update or delete on ledger_entries
   for each row execute function reject_ledger_change();
+create trigger ledger_entries_no_truncate before truncate on ledger_entries
+  execute function reject_ledger_change();
 
 create type ledger_posting as (kind ledger_kind, ref_id text, amount integer, date date, label text);
 

@@ -3,6 +3,7 @@ import type {ProfileInput} from '@michikusa/core/contract/profile';
 import {calculateAge} from '@michikusa/core/rules/eligibility';
 import {DEFAULT_DAILY_GOAL} from '@michikusa/core/rules/steps';
 import type {Database} from '../../db/database';
+import {createSuspendedError} from '../../http/accessControl';
 import {lockWalker, postLedgerEntry} from '../../ledger/postings';
 import {getCitySettings, listAreas} from '../city/queries';
 import {findProfile} from './queries';
@@ -38,6 +39,9 @@ export async function saveProfile(
 
   await db.transaction().execute(async trx => {
     const walker = await lockWalker(trx, walkerId);
+    if (walker.suspendedAt) {
+      throw createSuspendedError(walkerId);
+    }
     const previous = await findProfile(trx, walkerId);
     const isSameConsent = previous?.termsVersion === input.termsVersion;
     if (!isSameConsent && input.termsVersion !== city.termsVersion) {

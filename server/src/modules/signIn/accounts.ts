@@ -26,7 +26,10 @@ export function signInContact(
       .updateTable('walkers')
       .from('deletedAccounts')
       .set(eb => ({
-        stepsEarnAfter: eb.ref('lastStepDate'),
+        stepsEarnAfter: eb.fn<string | null>('greatest', [
+          'stepsEarnAfter',
+          'lastStepDate',
+        ]),
         isReregistered: true,
       }))
       .where('id', '=', walker.id)

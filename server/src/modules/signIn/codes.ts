@@ -8,14 +8,27 @@ import {addMilliseconds, MINUTE_MS} from '@michikusa/core/rules/calendar';
 import type {ServerContext} from '../../context';
 import {DIGIT_ALPHABET, generateCode, hashSecret} from '../../security/secrets';
 
+/** A code is valid only for the purpose that its message names. */
+export type CodePurpose = 'signIn' | 'accountDeletion';
+
+function hashCode(
+  context: ServerContext,
+  contact: string,
+  code: string,
+  purpose: CodePurpose,
+): Buffer {
+  return hashSecret(context.settings, `${purpose}:${contact}:${code}`);
+}
+
 /** Stores a new one-time code for `contact`, cancelling the previous one. */
 export async function issueSignInCode(
   context: ServerContext,
   contact: string,
+  purpose: CodePurpose = 'signIn',
 ): Promise<string> {
   const code = generateCode(DIGIT_ALPHABET, SIGN_IN_CODE_LENGTH);
   const codeState = {
-    codeHash: hashSecret(context.settings, `${contact}:${code}`),
+    codeHash: hashCode(context, contact, code, purpose),
     attemptCount: 0,
     expiresAt: addMilliseconds(
       context.clock.now(),
@@ -37,6 +50,7 @@ export async function consumeSignInCode(
   context: ServerContext,
   contact: string,
   code: string,
+  purpose: CodePurpose = 'signIn',
 ): Promise<void> {
   const contactHash = hashSecret(context.settings, contact);
   // The transaction commits on a mismatch too, so that the attempt is counted.
@@ -49,11 +63,7 @@ export async function consumeSignInCode(
       .where('expiresAt', '>', context.clock.now())
       .returning('codeHash')
       .executeTakeFirst();
-    if (
-      !stored?.codeHash.equals(
-        hashSecret(context.settings, `${contact}:${code}`),
-      )
-    ) {
+    if (!stored?.codeHash.equals(hashCode(context, contact, code, purpose))) {
       return false;
     }
     await trx

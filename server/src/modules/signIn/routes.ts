@@ -1,32 +1,14 @@
 import {signInRoutes} from '@michikusa/core/contract/signIn';
-import {DAY_MS, MINUTE_MS} from '@michikusa/core/rules/calendar';
 import type {FastifyInstance} from 'fastify';
 import type {ServerContext} from '../../context';
 import {addRoute} from '../../http/router';
 import {normalizeContact} from '../../messaging/contact';
 import {sendMessage} from '../../messaging/sendMessage';
-import {consumeRateLimit, type RateLimit} from '../../security/rateLimit';
 import {signInContact} from './accounts';
 import {consumeSignInCode, issueSignInCode} from './codes';
+import {limitCodeAttempts, limitCodeRequests} from './limits';
 import {buildSignInMessage} from './messages';
 import {deleteSession} from './sessions';
-
-const CODES_PER_CONTACT: RateLimit = {
-  name: 'codesPerContact',
-  maxRequests: 5,
-  windowMs: 15 * MINUTE_MS,
-};
-const DAILY_CODES_PER_CONTACT: RateLimit = {
-  name: 'dailyCodesPerContact',
-  maxRequests: 20,
-  windowMs: DAY_MS,
-};
-// Generous, because a whole carrier or city hall can share one address.
-const CODES_PER_ADDRESS: RateLimit = {
-  name: 'codesPerAddress',
-  maxRequests: 1000,
-  windowMs: 10 * MINUTE_MS,
-};
 
 export function registerSignInRoutes(
   app: FastifyInstance,
@@ -34,9 +16,7 @@ export function registerSignInRoutes(
 ): void {
   addRoute(app, signInRoutes.requestCode, async ({body, request}) => {
     const contact = normalizeContact(body.contact);
-    await consumeRateLimit(context, CODES_PER_ADDRESS, request.ip);
-    await consumeRateLimit(context, CODES_PER_CONTACT, contact);
-    await consumeRateLimit(context, DAILY_CODES_PER_CONTACT, contact);
+    await limitCodeRequests(context, request, contact);
     const code = await issueSignInCode(context, contact);
     await sendMessage(
       context,
@@ -46,8 +26,9 @@ export function registerSignInRoutes(
     return {};
   });
 
-  addRoute(app, signInRoutes.createSession, async ({body}) => {
+  addRoute(app, signInRoutes.createSession, async ({body, request}) => {
     const contact = normalizeContact(body.contact);
+    await limitCodeAttempts(context, request);
     await consumeSignInCode(context, contact, body.code);
     return signInContact(context, contact, body.language);
   });

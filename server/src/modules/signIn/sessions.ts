@@ -69,6 +69,7 @@ export async function authenticateWalker(
       .updateTable('sessions')
       .set({expiresAt})
       .where('tokenHash', '=', tokenHash)
+      .where('endReason', 'is', null)
       .execute();
   }
   return session;
