@@ -1,28 +1,25 @@
 import {systemClock} from '@michikusa/core/clock';
 import {pino} from 'pino';
+import {databaseVariablesSchema, parseEnvironment} from './environment';
 import {buildProgram} from './src/cli/buildProgram';
 import type {RunWithDatabase} from './src/cli/commandContext';
-import {connectClient} from './src/db/connectClient';
-import {createDatabase, createPool} from './src/db/database';
-import {migrateDatabase} from './src/db/migrate';
-import {runCommand, SetupError} from './src/setupError';
+import {openDatabase} from './src/db/database';
+import {prepareDatabase} from './src/db/migrate';
+import {runCommand} from './src/setupError';
 
 const runWithDatabase: RunWithDatabase = async action => {
-  const databaseUrl = process.env.DATABASE_URL;
-  if (!databaseUrl) {
-    throw new SetupError('DATABASE_URL is not set.');
-  }
-  const probe = await connectClient(databaseUrl);
-  await probe.end();
-
+  const {DATABASE_URL: databaseUrl} = parseEnvironment(
+    databaseVariablesSchema,
+    process.env,
+  );
   const logger = pino({level: 'warn'}, process.stderr);
-  const pool = createPool(databaseUrl, logger);
-  const context = {db: createDatabase(pool), pool, logger, clock: systemClock};
+  await prepareDatabase(databaseUrl, logger);
+
+  const database = openDatabase(databaseUrl, logger);
   try {
-    await migrateDatabase(context);
-    return await action(context);
+    return await action({...database, logger, clock: systemClock});
   } finally {
-    await pool.end();
+    await database.pool.end();
   }
 };
 

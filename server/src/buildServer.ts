@@ -9,11 +9,19 @@ import {
 import type {ServerContext} from './context';
 import {registerAccessControl} from './http/accessControl';
 import {handleError, handleUnknownRoute} from './http/errorHandler';
+import {registerFloodLimit} from './http/floodLimit';
+import {registerLoadShedding} from './http/loadShedding';
+import {registerMetrics} from './http/metrics';
+import {RequestLogController} from './http/requestLog';
+import {getRegistrarContext} from './http/registrarContext';
+import {registerSecurityHeaders} from './http/securityHeaders';
 import {ROUTE_REGISTRARS} from './modules';
 import {STAFF_SESSION_COOKIE} from './modules/staff/sessions';
 
 /** Routes that take uploads or long content raise this for themselves. */
 const BODY_LIMIT_BYTES = 256 * 1024;
+/** The time a client has to send its whole request, uploads included. */
+const REQUEST_TIMEOUT_MS = 120_000;
 
 /** Builds the HTTP server. The caller starts it listening. */
 export async function buildServer(
@@ -23,13 +31,26 @@ export async function buildServer(
   const app = Fastify({
     loggerInstance,
     bodyLimit: BODY_LIMIT_BYTES,
+    requestTimeout: REQUEST_TIMEOUT_MS,
+    logController: new RequestLogController(),
+    trustProxy: context.settings.trustedProxies,
     frameworkErrors: handleError,
+    // A request that arrives on an open connection during shutdown is still served.
+    return503OnClosing: false,
   });
   app.setValidatorCompiler(validatorCompiler);
   app.setSerializerCompiler(serializerCompiler);
   app.setErrorHandler(handleError);
   app.setNotFoundHandler(handleUnknownRoute);
 
+  app.addHook('preClose', async () => {
+    // Closing waits for connections that are busy now; this ends each one after its reply.
+    app.server.keepAliveTimeout = 1;
+  });
+
+  registerMetrics(app, context);
+  await registerSecurityHeaders(app);
+  await registerLoadShedding(app, context);
   await app.register(cookie);
   await app.register(swagger, {
     transform: jsonSchemaTransform,
@@ -50,8 +71,9 @@ export async function buildServer(
   });
 
   registerAccessControl(app, context);
+  await registerFloodLimit(app, context.settings);
   for (const registerRoutes of ROUTE_REGISTRARS) {
-    await registerRoutes(app, context);
+    await registerRoutes(app, getRegistrarContext(registerRoutes, context));
   }
   return app;
 }

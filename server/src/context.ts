@@ -1,9 +1,16 @@
 import type {Clock} from '@michikusa/core/clock';
 import type pg from 'pg';
 import type {Logger} from 'pino';
+import type {Registry} from 'prom-client';
 import type {Database} from './db/database';
 import type {Mailer} from './ports/mailer';
 import type {SmsSender} from './ports/smsSender';
+
+export interface LoadLimits {
+  maxEventLoopDelayMs: number;
+  /** Queries waiting for a connection of the walkers' pool. */
+  maxQueuedQueries: number;
+}
 
 export interface ServerSettings {
   /** Keys the hashes of codes and contacts. All servers of a city share it. */
@@ -15,6 +22,16 @@ export interface ServerSettings {
   /** Leaflet tile template for the back office's maps. */
   mapTileUrl?: string;
   mapTileAttribution?: string;
+  /** Addresses and CIDR ranges whose X-Forwarded-For header is believed. */
+  trustedProxies?: string[];
+  /** For one walker or staff member, on each server. */
+  maxRequestsPerMinute?: number;
+  /** For the public routes, per client address, on each server. */
+  maxAnonymousRequestsPerMinute?: number;
+  /** For all servers together, per day in Japan. */
+  maxSmsPerDay?: number;
+  /** Without it, no request is shed. */
+  loadLimits?: LoadLimits;
 }
 
 /** Everything outside the server's own logic. An entry point builds it and hands it in. */
@@ -22,10 +39,14 @@ export interface ServerContext {
   db: Database;
   /** The pool beneath `db`, for the prepared statements of hot paths. */
   pool: pg.Pool;
+  /** Separate connections for slow staff routes, so that they cannot use up `pool`. */
+  staffDatabase?: {db: Database; pool: pg.Pool};
   clock: Clock;
   mailer: Mailer;
   /** Null where the city has no SMS gateway. */
   smsSender: SmsSender | null;
   logger: Logger;
+  /** Without it, no metrics are collected. */
+  metricsRegistry?: Registry;
   settings: ServerSettings;
 }

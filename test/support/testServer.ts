@@ -16,13 +16,14 @@ import {buildProfileInput, insertCity, insertRow} from './records';
 /** The real server on a clone of the template database, with a manual clock and an outbox. */
 export async function createTestServer(
   templateDatabaseName,
-  {hasCity = true, settings = {}, ...contextOverrides} = {},
+  {hasCity = true, settings = {}, poolConfig = {}, ...contextOverrides} = {},
 ) {
   const database = await createScratchDatabase('test', templateDatabaseName);
   const logger = pino({level: 'error'});
   // The session's zone is neither Japan's nor the process's, to expose SQL that depends on it.
   const pool = createPool(database.url, logger, {
     options: '-c timezone=America/New_York',
+    ...poolConfig,
   });
   const db = createDatabase(pool);
   const outbox = createOutbox();
@@ -36,6 +37,8 @@ export async function createTestServer(
     settings: {
       secretKey: 'test-secret-key',
       publicUrl: 'http://localhost',
+      // The flood limit counts in real time, and tests replay months in seconds.
+      maxRequestsPerMinute: 1_000_000,
       ...settings,
     },
     ...contextOverrides,

@@ -44,3 +44,13 @@ export function createDatabase(pool: pg.Pool): Database {
     plugins: [new CamelCasePlugin()],
   });
 }
+
+/** Connects on first use. The caller ends `pool`. */
+export function openDatabase(
+  databaseUrl: string,
+  logger: Logger,
+  config: pg.PoolConfig = {},
+) {
+  const pool = createPool(databaseUrl, logger, config);
+  return {db: createDatabase(pool), pool};
+}

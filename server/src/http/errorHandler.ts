@@ -1,7 +1,12 @@
 import {ApiError} from '@michikusa/core/contract/errors';
 import type {FastifyError, FastifyReply, FastifyRequest} from 'fastify';
 import pg from 'pg';
+import {isTransientDatabaseError} from '../db/transientErrors';
 import {FISCAL_YEAR_CLOSED_SQLSTATE} from '../ledger/postings';
+import {describeError} from './requestLog';
+
+/** A validation message lists every fault, and can be far longer than the request. */
+const MAX_MESSAGE_LENGTH = 1000;
 
 function toApiError(error: FastifyError | Error): ApiError {
   if (error instanceof ApiError) {
@@ -13,12 +18,21 @@ function toApiError(error: FastifyError | Error): ApiError {
   ) {
     return new ApiError('fiscal_year_closed', error.message);
   }
+  if (isTransientDatabaseError(error)) {
+    return new ApiError(
+      'unavailable',
+      'The database is unreachable or timed out',
+    );
+  }
   const statusCode = 'statusCode' in error ? error.statusCode : undefined;
   if (statusCode === 413) {
     return new ApiError('payload_too_large', error.message);
   }
   if (statusCode !== undefined && statusCode < 500) {
-    return new ApiError('invalid_request', error.message);
+    return new ApiError(
+      'invalid_request',
+      error.message.slice(0, MAX_MESSAGE_LENGTH),
+    );
   }
   return new ApiError('internal_error', 'The request failed on the server');
 }
@@ -30,8 +44,9 @@ export function handleError(
 ): void {
   const {code, message, details, statusCode} = toApiError(error);
   if (code === 'internal_error') {
-    // Only the stack is logged: the other fields of a database error can hold row values.
-    request.log.error({stack: error.stack}, 'Request failed');
+    request.log.error(describeError(error), 'Request failed');
+  } else if (isTransientDatabaseError(error)) {
+    request.log.warn(describeError(error), 'Database unavailable');
   }
   if (details?.retryAfterSeconds !== undefined) {
     reply.header('retry-after', details.retryAfterSeconds);

@@ -1,13 +1,17 @@
 import {ApiError} from '@michikusa/core/contract/errors';
 import type {ServerContext} from '../context';
 import {isMailAddress} from './contact';
+import {consumeSmsQuota} from './smsQuota';
 
 export interface Message {
   subject: string;
   text: string;
 }
 
-/** Sends by mail or SMS, whichever the normalised `contact` is. A delivery failure throws `unavailable`. */
+/**
+ * Sends by mail or SMS, whichever the normalised `contact` is. A delivery failure
+ * throws `unavailable`, and an SMS past the daily limit throws `rate_limited`.
+ */
 export async function sendMessage(
   context: ServerContext,
   contact: string,
@@ -27,6 +31,7 @@ export async function sendMessage(
   if (isMailAddress(contact)) {
     await mailer.sendMail({to: contact, ...message}).catch(reportFailure);
   } else if (smsSender) {
+    await consumeSmsQuota(context);
     await smsSender
       .sendSms({to: contact, text: message.text})
       .catch(reportFailure);

@@ -1,7 +1,15 @@
 import {defineRoutes} from '@michikusa/core/contract/route';
 import type {FastifyInstance} from 'fastify';
 import {z} from 'zod';
+import type {ServerContext} from '../../context';
 import {addRoute} from '../../http/router';
+
+const PROBE_OPTIONS = {
+  config: {isProbe: true, rateLimit: false},
+  logLevel: 'warn',
+} as const;
+
+const probeResponseSchema = z.object({status: z.string()});
 
 const systemRoutes = defineRoutes({
   getHealth: {
@@ -9,7 +17,14 @@ const systemRoutes = defineRoutes({
     path: '/healthz',
     summary: 'Whether the process is running',
     access: 'public',
-    response: z.object({status: z.string()}),
+    response: probeResponseSchema,
+  },
+  getReadiness: {
+    method: 'GET',
+    path: '/readyz',
+    summary: 'Whether the server can reach its database',
+    access: 'public',
+    response: probeResponseSchema,
   },
   getOpenApiDocument: {
     method: 'GET',
@@ -19,7 +34,24 @@ const systemRoutes = defineRoutes({
   },
 });
 
-export function registerSystemRoutes(app: FastifyInstance): void {
-  addRoute(app, systemRoutes.getHealth, async () => ({status: 'ok'}));
+export function registerSystemRoutes(
+  app: FastifyInstance,
+  {pool}: ServerContext,
+): void {
+  addRoute(
+    app,
+    systemRoutes.getHealth,
+    async () => ({status: 'ok'}),
+    PROBE_OPTIONS,
+  );
+  addRoute(
+    app,
+    systemRoutes.getReadiness,
+    async () => {
+      await pool.query('select 1');
+      return {status: 'ok'};
+    },
+    PROBE_OPTIONS,
+  );
   addRoute(app, systemRoutes.getOpenApiDocument, async () => app.swagger());
 }

@@ -1,0 +1,106 @@
+import {fileURLToPath} from 'node:url';
+import {systemClock} from '@michikusa/core/clock';
+import type {FastifyInstance} from 'fastify';
+import {destination, pino, stdTimeFunctions, type Logger} from 'pino';
+import {collectDefaultMetrics, Registry} from 'prom-client';
+import {createSmsGateway} from './adapters/smsGateway';
+import {createSmtpMailer} from './adapters/smtpMailer';
+import {readSettings} from './settings';
+import {buildServer} from './src/buildServer';
+import type {ServerContext} from './src/context';
+import {prepareDatabase} from './src/db/migrate';
+import {openWorkloadDatabases} from './src/db/workloads';
+import {buildMetricsServer} from './src/http/metrics';
+import {startJobRunner} from './src/jobs/runner';
+import {runCommand, SetupError} from './src/setupError';
+
+const BACKOFFICE_DIRECTORY = fileURLToPath(
+  new URL('backoffice', import.meta.url),
+);
+const SHUTDOWN_TIMEOUT_MS = 120_000;
+const LOG_BUFFER_BYTES = 4096;
+const LOG_FLUSH_INTERVAL_MS = 250;
+
+/** Buffered, so that a request's log line costs no system call. pino flushes at exit. */
+function createLogger(level: string): Logger {
+  return pino(
+    {level, timestamp: stdTimeFunctions.isoTime},
+    destination({
+      sync: false,
+      minLength: LOG_BUFFER_BYTES,
+      periodicFlush: LOG_FLUSH_INTERVAL_MS,
+    }),
+  );
+}
+
+function startListening(
+  app: FastifyInstance,
+  address: {host: string; port: number},
+): Promise<string> {
+  return app.listen(address).catch((error: Error) => {
+    throw new SetupError(
+      `Cannot listen on ${address.host}:${address.port} (${error.message}).`,
+    );
+  });
+}
+
+function waitForStopSignal(): Promise<void> {
+  return new Promise(resolve => {
+    process.on('SIGINT', resolve).on('SIGTERM', resolve);
+  });
+}
+
+function startShutdownTimer(logger: Logger): void {
+  setTimeout(() => {
+    logger.error({timeoutMs: SHUTDOWN_TIMEOUT_MS}, 'Shutdown timed out');
+    process.exit(1);
+  }, SHUTDOWN_TIMEOUT_MS).unref();
+}
+
+runCommand(async () => {
+  const settings = readSettings(process.env);
+  const logger = createLogger(settings.logLevel);
+  await prepareDatabase(settings.databaseUrl, logger);
+
+  const databases = openWorkloadDatabases(
+    settings.databaseUrl,
+    logger,
+    settings.databasePoolSize,
+  );
+  const metricsRegistry = new Registry();
+  const context: ServerContext = {
+    ...databases.walkers,
+    staffDatabase: databases.staff,
+    clock: systemClock,
+    mailer: createSmtpMailer(settings.smtp),
+    smsSender: settings.smsGateway && createSmsGateway(settings.smsGateway),
+    logger,
+    metricsRegistry: settings.metricsAddress ? metricsRegistry : undefined,
+    settings: {...settings.server, backofficeDirectory: BACKOFFICE_DIRECTORY},
+  };
+  const app = await buildServer(context);
+  const metricsServer = buildMetricsServer(metricsRegistry);
+
+  const stopSignal = waitForStopSignal();
+  if (settings.metricsAddress) {
+    collectDefaultMetrics({register: metricsRegistry});
+    logger.info(
+      `Metrics listening at ${await startListening(metricsServer, settings.metricsAddress)}`,
+    );
+  }
+  // Listening comes first: exiting over a port in use must not leave a job locked.
+  await startListening(app, settings.address);
+  const jobRunner = await startJobRunner({...context, ...databases.jobs});
+
+  // A runner that has failed ends the process, so that its supervisor restarts it.
+  await Promise.race([stopSignal, jobRunner.promise]);
+  logger.info('Shutting down');
+  startShutdownTimer(logger);
+  const stopJobRunner = () =>
+    jobRunner.stop().catch(() => {
+      logger.error('The job runner had failed');
+      process.exitCode = 1;
+    });
+  await Promise.all([app.close(), metricsServer.close(), stopJobRunner()]);
+  await Promise.all(Object.values(databases).map(({pool}) => pool.end()));
+});
