@@ -5,6 +5,7 @@ const EXPIRING_TABLES = [
   'rateLimits',
   'sessions',
   'signInCodes',
+  'staffPasswordLinks',
   'staffSessions',
   'transferCodes',
 ] as const;

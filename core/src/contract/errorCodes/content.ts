@@ -1,5 +1,16 @@
 export const CONTENT_ERROR_STATUSES = {
   invalid_image: 400,
+  unknown_reference: 400,
+  publish_time_passed: 400,
+  ends_before_publication: 400,
   version_conflict: 409,
+  content_in_use: 409,
+  survey_has_answers: 409,
+  reward_has_entries: 409,
+  reward_finalized: 409,
+  event_has_participants: 409,
+  rally_has_stamps: 409,
+  school_code_taken: 409,
+  area_in_use: 409,
   image_too_large: 413,
 } as const;

@@ -10,12 +10,20 @@ create table staff_members (
   password_hash text,
   is_active boolean not null default true,
   created_at timestamptz not null,
+  last_signed_in_at timestamptz,
   version integer not null default 1
 );
 
 create table staff_sessions (
   token_hash bytea primary key,
   staff_id uuid not null references staff_members,
+  expires_at timestamptz not null
+);
+
+-- An invitation or a password reset. A member has at most one.
+create table staff_password_links (
+  staff_id uuid primary key references staff_members,
+  token_hash bytea not null unique,
   expires_at timestamptz not null
 );
 
@@ -31,4 +39,6 @@ create table audit_events (
   created_at timestamptz not null
 );
 create index on audit_events (walker_id);
+create index on audit_events (created_at, id);
+create index on audit_events (action);
 `;

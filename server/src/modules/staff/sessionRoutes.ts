@@ -60,6 +60,11 @@ export function registerStaffSessionRoutes(
         {staffId: staff.id, action: 'staff.signIn'},
         clock.now(),
       );
+      await db
+        .updateTable('staffMembers')
+        .set({lastSignedInAt: clock.now()})
+        .where('id', '=', staff.id)
+        .execute();
       const {token} = await createStaffSession(context, staff.id);
       reply.setCookie(STAFF_SESSION_COOKIE, token, cookieOptions);
       return {};
