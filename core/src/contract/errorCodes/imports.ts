@@ -1,1 +1,18 @@
-export const IMPORTS_ERROR_STATUSES = {} as const;
+export const IMPORTS_ERROR_STATUSES = {
+  import_outdated: 409,
+  import_rally_full: 409,
+  import_file_too_large: 413,
+  import_file_overcompressed: 413,
+  import_file_too_complex: 413,
+  import_too_many_rows: 413,
+  import_format_unsupported: 415,
+  import_file_empty: 422,
+  import_file_malformed: 422,
+  import_quote_unclosed: 422,
+  import_name_column_missing: 422,
+  import_position_column_missing: 422,
+  import_lines_missing: 422,
+  import_coordinates_invalid: 422,
+  import_city_ambiguous: 422,
+  import_too_many_records: 422,
+} as const;
