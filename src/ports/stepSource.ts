@@ -1,5 +1,6 @@
 import type {StepSourceName} from '@michikusa/core/contract/steps';
 import type {IsoDate} from '@michikusa/core/rules/calendar';
+import type {Unsubscribe} from './subscription';
 
 export type HealthAccess =
   | 'undetermined'
@@ -21,6 +22,8 @@ export interface StepSource {
   getAccess(): Promise<HealthAccess>;
   requestAccess(): Promise<HealthAccess>;
   openSettings(): Promise<void>;
+  /** Calls `listener` when totals may have changed, on platforms that report it. */
+  subscribe(listener: () => void): Unsubscribe;
   /**
    * Sensed totals per Japanese day, both bounds inclusive. Days without data or
    * beyond the store's reach are omitted. A failed read rejects; it never yields 0.

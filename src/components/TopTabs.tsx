@@ -1,0 +1,63 @@
+import {useState} from 'react';
+import {Pressable, ScrollView, View, type LayoutRectangle} from 'react-native';
+import {AppText} from './AppText';
+import {SlidingIndicator} from './layout/SlidingIndicator';
+
+interface TopTabsProps<Value extends string> {
+  tabs: readonly {value: Value; label: string}[];
+  selectedValue: Value;
+  onSelect: (value: Value) => void;
+}
+
+/** Fills the row, and scrolls sideways when the labels need more. */
+export function TopTabs<Value extends string>({
+  tabs,
+  selectedValue,
+  onSelect,
+}: TopTabsProps<Value>) {
+  const [layouts, setLayouts] = useState<
+    Partial<Record<Value, LayoutRectangle>>
+  >({});
+  const selectedLayout = layouts[selectedValue];
+
+  return (
+    <ScrollView
+      horizontal
+      showsHorizontalScrollIndicator={false}
+      className="shrink-0 grow-0"
+      contentContainerClassName="grow"
+    >
+      <View
+        role="tablist"
+        className="grow flex-row border-b border-subtle dark:border-subtle-dark"
+      >
+        {tabs.map(({value, label}) => (
+          <Pressable
+            key={value}
+            role="tab"
+            aria-selected={value === selectedValue}
+            onPress={() => onSelect(value)}
+            onLayout={({nativeEvent}) =>
+              setLayouts(current => ({...current, [value]: nativeEvent.layout}))
+            }
+            className="min-h-12 min-w-12 grow items-center justify-center px-2 py-2 active:opacity-60"
+          >
+            <AppText
+              variant="strong"
+              tone={value === selectedValue ? 'primary' : 'secondary'}
+            >
+              {label}
+            </AppText>
+          </Pressable>
+        ))}
+        {selectedLayout && (
+          <SlidingIndicator
+            offset={selectedLayout.x}
+            width={selectedLayout.width}
+            className="mt-auto h-1 rounded-full bg-lime-500"
+          />
+        )}
+      </View>
+    </ScrollView>
+  );
+}

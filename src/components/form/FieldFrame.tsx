@@ -1,0 +1,36 @@
+import type {ReactNode} from 'react';
+import {View} from 'react-native';
+import {AppText} from '../AppText';
+
+export interface FieldFrameProps {
+  label: string;
+  hint?: string;
+  error?: string;
+}
+
+/** A label above a control, and a reserved error line below it, so that an error moves nothing. */
+export function FieldFrame({
+  label,
+  hint,
+  error,
+  children,
+}: FieldFrameProps & {children: ReactNode}) {
+  return (
+    <View className="gap-1.5">
+      <AppText variant="strong">{label}</AppText>
+      {hint !== undefined && (
+        <AppText variant="caption" tone="secondary">
+          {hint}
+        </AppText>
+      )}
+      {children}
+      <View aria-live="polite" className="min-h-[21px]">
+        {error !== undefined && (
+          <AppText role="alert" variant="label" tone="red">
+            {error}
+          </AppText>
+        )}
+      </View>
+    </View>
+  );
+}

@@ -1,0 +1,70 @@
+import {NavigationContainer} from '@react-navigation/native';
+import {createNativeStackNavigator} from '@react-navigation/native-stack';
+import type {ComponentType} from 'react';
+import {StatusBar} from 'react-native';
+import {useStore} from 'zustand';
+import {WalkerTasks} from '../runtime/WalkerTasks';
+import {LegalTextScreen} from '../screens/legal/LegalTextScreen';
+import type {SessionState} from '../store/session';
+import {useRuntime} from '../utils/hooks/common/useRuntime';
+import {useTheme} from '../utils/hooks/common/useTheme';
+import {AUTH_SCREENS} from './auth/authScreens';
+import {LINKING} from './linking';
+import {buildNavigationTheme} from './navigationTheme';
+import {
+  PERMISSION_SCREENS,
+  REGISTRATION_SCREENS,
+} from './onboarding/onboardingScreens';
+import {TabNavigator} from './tabs/TabNavigator';
+import {WALKER_SCREENS} from './walkerScreens';
+
+const Stack = createNativeStackNavigator();
+
+/** The first screen of a stage is where the stage opens. */
+export const SCREENS_BY_STAGE = {
+  signedOut: AUTH_SCREENS,
+  registration: REGISTRATION_SCREENS,
+  permissions: PERMISSION_SCREENS,
+  ready: {Tabs: {component: TabNavigator}, ...WALKER_SCREENS},
+};
+
+function getStage(session: SessionState): keyof typeof SCREENS_BY_STAGE {
+  if (!session.walkerId) {
+    return 'signedOut';
+  }
+  if (!session.hasProfile) {
+    return 'registration';
+  }
+  return session.hasSeenPermissionPrompts ? 'ready' : 'permissions';
+}
+
+export function AppNavigator() {
+  const theme = useTheme();
+  const stage = useStore(useRuntime().stores.session, getStage);
+  const screens = {
+    ...SCREENS_BY_STAGE[stage],
+    LegalText: {component: LegalTextScreen},
+  };
+
+  return (
+    <NavigationContainer
+      linking={LINKING}
+      theme={buildNavigationTheme(theme)}
+      documentTitle={{enabled: false}}
+    >
+      <StatusBar barStyle={theme.isDark ? 'light-content' : 'dark-content'} />
+      <Stack.Navigator screenOptions={{headerShown: false}}>
+        {Object.entries(screens).map(([name, {component}]) => (
+          // Each area's `ScreenTable` has checked the component against its params.
+          <Stack.Screen
+            key={name}
+            name={name}
+            navigationKey={stage}
+            component={component as ComponentType}
+          />
+        ))}
+      </Stack.Navigator>
+      {stage === 'ready' && <WalkerTasks />}
+    </NavigationContainer>
+  );
+}

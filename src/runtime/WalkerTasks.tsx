@@ -1,0 +1,13 @@
+import {useWalkTracking} from '../utils/hooks/courses/useWalkTracking';
+import {useExpiryReminders} from '../utils/hooks/expiry/useExpiryReminders';
+import {useNoticeNotifications} from '../utils/hooks/notices/useNoticeNotifications';
+import {useAutomaticSync} from '../utils/hooks/sync/useAutomaticSync';
+
+/** Work that continues on every screen for as long as a walker is signed in. */
+export function WalkerTasks() {
+  useAutomaticSync();
+  useNoticeNotifications();
+  useWalkTracking();
+  useExpiryReminders();
+  return null;
+}

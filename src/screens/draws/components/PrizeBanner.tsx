@@ -1,0 +1,3 @@
+export function PrizeBanner() {
+  return null;
+}

@@ -1,0 +1,3 @@
+export function DonateScreen() {
+  return null;
+}

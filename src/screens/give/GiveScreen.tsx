@@ -1,0 +1,3 @@
+export function GiveScreen() {
+  return null;
+}

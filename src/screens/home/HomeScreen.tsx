@@ -1,0 +1,39 @@
+import {useTranslation} from 'react-i18next';
+import {QueryView} from '../../components/feedback/QueryView';
+import {MainHeader} from '../../components/layout/MainHeader';
+import {Screen} from '../../components/layout/Screen';
+import {refreshQueries} from '../../runtime/queryClient';
+import {useRuntime} from '../../utils/hooks/common/useRuntime';
+import {useHome} from '../../utils/hooks/home/useHome';
+import {PrizeBanner} from '../draws/components/PrizeBanner';
+import {SurveyInvitation} from '../surveys/components/SurveyInvitation';
+import {ActiveWalkCard} from '../walk/components/ActiveWalkCard';
+import {HomeWalkShelves} from '../walk/components/HomeWalkShelves';
+import {HomeFigures} from './components/HomeFigures';
+
+export function HomeScreen() {
+  const {t} = useTranslation();
+  const {synchronizer, queryClient} = useRuntime();
+  const homeQuery = useHome();
+
+  async function refreshHome() {
+    await synchronizer.synchronize();
+    await refreshQueries(queryClient);
+  }
+
+  return (
+    <Screen
+      hue="lime"
+      header={<MainHeader title={t('common.appName')} />}
+      onRefresh={refreshHome}
+    >
+      <PrizeBanner />
+      <ActiveWalkCard />
+      <QueryView query={homeQuery}>
+        {home => <HomeFigures home={home} />}
+      </QueryView>
+      <SurveyInvitation />
+      <HomeWalkShelves />
+    </Screen>
+  );
+}

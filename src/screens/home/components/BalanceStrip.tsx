@@ -1,0 +1,64 @@
+import type {PointSummary} from '@michikusa/core/contract/points';
+import {
+  isExpiryWarningPeriod,
+  type IsoDate,
+} from '@michikusa/core/rules/calendar';
+import ArrowRight2 from 'iconsax-react-nativejs/dist/esm/ArrowRight2';
+import Coin from 'iconsax-react-nativejs/dist/esm/Coin';
+import {useTranslation} from 'react-i18next';
+import {View} from 'react-native';
+import {AppIcon} from '../../../components/AppIcon';
+import {AppText} from '../../../components/AppText';
+import {Glow} from '../../../components/art/Glow';
+import {Card} from '../../../components/cards/Card';
+import {Figure} from '../../../components/Figure';
+import {IconDisc} from '../../../components/IconDisc';
+import {useAppNavigation} from '../../../navigation/useAppNavigation';
+import {formatInteger} from '../../../utils/helpers/numbers';
+import {useDateFormat} from '../../../utils/hooks/common/useDateFormat';
+
+export function BalanceStrip({
+  summary,
+  date,
+}: {
+  summary: PointSummary;
+  date: IsoDate;
+}) {
+  const {t} = useTranslation();
+  const navigation = useAppNavigation();
+  const {formatDate} = useDateFormat();
+  // A balance cached before 1 April has expired since.
+  const balance = date > summary.expiresOn ? 0 : summary.balance;
+
+  return (
+    <Card
+      className="gap-2"
+      isUrgent={balance > 0 && isExpiryWarningPeriod(date)}
+      onPress={() => navigation.navigate('Tabs', {screen: 'Give'})}
+    >
+      <Glow hue="violet" />
+      <View className="flex-row items-center gap-3">
+        <IconDisc icon={Coin} hue="violet" />
+        <View className="flex-1">
+          <AppText variant="caption" tone="secondary">
+            {t('home.balance')}
+          </AppText>
+          <Figure
+            testID="home-balance"
+            value={formatInteger(balance)}
+            unit={t('common.units.points')}
+          />
+        </View>
+        <AppIcon icon={ArrowRight2} size={20} />
+      </View>
+      {balance > 0 && (
+        <AppText variant="caption" tone="secondary">
+          {t('home.expiring', {
+            count: balance,
+            date: formatDate(summary.expiresOn),
+          })}
+        </AppText>
+      )}
+    </Card>
+  );
+}

@@ -1,0 +1,3 @@
+export function StandingDonationScreen() {
+  return null;
+}

@@ -1,0 +1,64 @@
+import DocumentText from 'iconsax-react-nativejs/dist/esm/DocumentText';
+import Lock from 'iconsax-react-nativejs/dist/esm/Lock';
+import ShieldTick from 'iconsax-react-nativejs/dist/esm/ShieldTick';
+import {useTranslation} from 'react-i18next';
+import {PillButton} from '../../components/buttons/PillButton';
+import {Card} from '../../components/cards/Card';
+import {ListRow} from '../../components/cards/ListRow';
+import {ErrorBanner} from '../../components/feedback/ErrorBanner';
+import {InnerHeader} from '../../components/layout/InnerHeader';
+import {PageIntro} from '../../components/layout/PageIntro';
+import {Screen} from '../../components/layout/Screen';
+import type {ScreenProps} from '../../navigation/rootParamList';
+import {useAppNavigation} from '../../navigation/useAppNavigation';
+import {useCity} from '../../utils/hooks/city/useCity';
+import {useProfileSave} from '../../utils/hooks/profile/useProfileSave';
+
+export function ConsentScreen({route}: ScreenProps<'Consent'>) {
+  const {t} = useTranslation();
+  const navigation = useAppNavigation();
+  const city = useCity().data;
+  const profileSave = useProfileSave();
+
+  const footer = city && (
+    <PillButton
+      label={t('onboarding.consent.agree')}
+      isBusy={profileSave.isPending}
+      onPress={() =>
+        profileSave.mutate({...route.params, termsVersion: city.termsVersion})
+      }
+    />
+  );
+
+  return (
+    <Screen
+      hue="lime"
+      header={<InnerHeader title={t('onboarding.consent.title')} />}
+      footer={footer}
+    >
+      <PageIntro
+        icon={ShieldTick}
+        hue="green"
+        title={t('onboarding.consent.headline')}
+        message={t('onboarding.consent.message')}
+      />
+      <Card>
+        <ListRow
+          icon={DocumentText}
+          hue="sky"
+          title={t('common.legal.terms')}
+          onPress={() => navigation.navigate('LegalText', {document: 'terms'})}
+        />
+        <ListRow
+          icon={Lock}
+          hue="violet"
+          title={t('common.legal.privacy')}
+          onPress={() =>
+            navigation.navigate('LegalText', {document: 'privacy'})
+          }
+        />
+      </Card>
+      <ErrorBanner error={profileSave.error} />
+    </Screen>
+  );
+}

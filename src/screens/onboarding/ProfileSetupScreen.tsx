@@ -1,0 +1,60 @@
+import {useTranslation} from 'react-i18next';
+import {AppText} from '../../components/AppText';
+import {PillButton} from '../../components/buttons/PillButton';
+import {QueryView} from '../../components/feedback/QueryView';
+import {InnerHeader} from '../../components/layout/InnerHeader';
+import {Screen} from '../../components/layout/Screen';
+import {useAppNavigation} from '../../navigation/useAppNavigation';
+import {useCity} from '../../utils/hooks/city/useCity';
+import {useProfileForm} from '../../utils/hooks/profile/useProfileForm';
+import {useSignOut} from '../../utils/hooks/signIn/useSignOut';
+import {ProfileFields} from './components/ProfileFields';
+
+export function ProfileSetupScreen() {
+  const {t} = useTranslation();
+  const navigation = useAppNavigation();
+  const cityQuery = useCity();
+  const signOut = useSignOut();
+  const {control, handleSubmit, formState} = useProfileForm();
+  const hasErrors = Object.keys(formState.errors).length > 0;
+
+  const footer = (
+    <>
+      {hasErrors && (
+        <AppText variant="label" tone="red" className="text-center">
+          {t('common.checkFields')}
+        </AppText>
+      )}
+      <PillButton
+        label={t('common.next')}
+        isDisabled={!cityQuery.data}
+        onPress={handleSubmit(profile =>
+          navigation.navigate('Consent', profile),
+        )}
+      />
+    </>
+  );
+
+  return (
+    <Screen
+      hue="lime"
+      header={
+        <InnerHeader
+          title={t('onboarding.profileTitle')}
+          hasBackButton={false}
+        />
+      }
+      footer={footer}
+    >
+      <QueryView query={cityQuery}>
+        {city => <ProfileFields control={control} city={city} />}
+      </QueryView>
+      <PillButton
+        variant="text"
+        label={t('onboarding.switchAccount')}
+        isBusy={signOut.isPending}
+        onPress={signOut.mutate}
+      />
+    </Screen>
+  );
+}

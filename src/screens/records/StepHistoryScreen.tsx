@@ -1,0 +1,3 @@
+export function StepHistoryScreen() {
+  return null;
+}

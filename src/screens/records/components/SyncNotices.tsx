@@ -1,0 +1,3 @@
+export function SyncNotices() {
+  return null;
+}

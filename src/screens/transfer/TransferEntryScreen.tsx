@@ -1,0 +1,3 @@
+export function TransferEntryScreen() {
+  return null;
+}

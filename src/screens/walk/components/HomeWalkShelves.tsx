@@ -1,0 +1,3 @@
+export function HomeWalkShelves() {
+  return null;
+}

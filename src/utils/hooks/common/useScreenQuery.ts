@@ -1,0 +1,13 @@
+import {useIsFocused} from '@react-navigation/native';
+import {
+  useQuery,
+  type QueryKey,
+  type UseQueryOptions,
+} from '@tanstack/react-query';
+
+/** A query that is idle while its screen is hidden, and refetches on return if it is stale. */
+export function useScreenQuery<Data, Key extends QueryKey, Selected = Data>(
+  options: UseQueryOptions<Data, Error, Selected, Key>,
+) {
+  return useQuery({...options, subscribed: useIsFocused()});
+}

@@ -1,0 +1,4 @@
+import {contactSchema} from '@michikusa/core/contract/signIn';
+import {z} from 'zod';
+
+export const signInFormSchema = z.object({contact: contactSchema});

@@ -1,0 +1,35 @@
+const defaultTheme = require('tailwindcss/defaultTheme');
+const {HUE_RAMPS, NEUTRAL_COLORS} = require('./core/src/brand/palette');
+const {FONT_FAMILIES} = require('./src/constants/fonts');
+
+// The system's text size scales text alone, so only font sizes are in rem.
+const spacingInPixels = Object.fromEntries(
+  Object.entries(defaultTheme.spacing).map(([name, value]) => [
+    name,
+    value.endsWith('rem') ? `${parseFloat(value) * 16}px` : value,
+  ]),
+);
+
+/** @type {import('tailwindcss').Config} */
+module.exports = {
+  content: ['./App.tsx', './{src,device}/**/*.{ts,tsx}'],
+  presets: [require('nativewind/preset')],
+  darkMode: 'class',
+  // Each weight is a font file of its own, so `font-bold` selects a family.
+  corePlugins: {fontWeight: false},
+  theme: {
+    colors: {transparent: 'transparent', ...NEUTRAL_COLORS, ...HUE_RAMPS},
+    spacing: spacingInPixels,
+    fontFamily: FONT_FAMILIES,
+    borderRadius: {
+      none: '0px',
+      lg: '8px',
+      xl: '12px',
+      '2xl': '16px',
+      '3xl': '24px',
+      '4xl': '32px',
+      full: '9999px',
+    },
+    extend: {maxWidth: {page: '450px'}},
+  },
+};
