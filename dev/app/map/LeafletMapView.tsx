@@ -1,0 +1,3 @@
+export function LeafletMapView() {
+  return null;
+}

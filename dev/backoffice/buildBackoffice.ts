@@ -1,0 +1,4 @@
+export async function buildBackoffice(
+  _outputDirectory: string,
+  _options: {watch: boolean},
+): Promise<void> {}

@@ -1,0 +1,1 @@
+export async function loadStaff(): Promise<void> {}
