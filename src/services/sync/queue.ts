@@ -67,3 +67,14 @@ export function settleRecords(
     }));
   return queue.saveState({records});
 }
+
+/** Removes the account's records. Its step cursor stays, so that the same steps never earn twice. */
+export function discardAccountRecords(
+  queue: QueueStore,
+  walkerId: string,
+): Promise<void> {
+  const {records} = queue.getState();
+  return queue.saveState({
+    records: records.filter(record => record.walkerId !== walkerId),
+  });
+}
