@@ -18,7 +18,7 @@ import {
   type UntypedRequest,
 } from '@michikusa/core/contract/routeClient';
 import {CSRF_HEADER} from '@michikusa/core/contract/staff/session';
-import axios from 'axios';
+import axios, {type AxiosError} from 'axios';
 import {i18nProvider} from '../i18n/i18nProvider';
 
 const REQUEST_TIMEOUT_MS = 120_000;
@@ -30,6 +30,15 @@ const httpClient = axios.create({
 
 export function setCsrfToken(csrfToken: string): void {
   httpClient.defaults.headers.common[CSRF_HEADER] = csrfToken;
+}
+
+export function addUnauthenticatedListener(listener: () => void): void {
+  httpClient.interceptors.response.use(null, (error: AxiosError) => {
+    if (error.status === ERROR_STATUSES.unauthenticated) {
+      listener();
+    }
+    throw error;
+  });
 }
 
 /** react-admin displays `error.message`, so here it is the translation of `errors.<code>`. */

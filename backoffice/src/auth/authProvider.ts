@@ -2,7 +2,7 @@ import type {AuthProvider} from 'react-admin';
 import {hasErrorCode} from '../api/client';
 import {queryClient} from '../api/queryClient';
 import type {FeatureResource, ResourceRoutes} from '../features/feature';
-import {sessionApi, sessionQuery} from './session';
+import {sessionApi, sessionQuery, startSession} from './session';
 
 const ROUTE_NAMES_BY_ACTION: Record<string, keyof ResourceRoutes> = {
   list: 'list',
@@ -14,10 +14,7 @@ const ROUTE_NAMES_BY_ACTION: Record<string, keyof ResourceRoutes> = {
 
 export function createAuthProvider(resources: FeatureResource[]): AuthProvider {
   return {
-    async login(body) {
-      await sessionApi.createSession({body});
-      await queryClient.fetchQuery({...sessionQuery, staleTime: 0});
-    },
+    login: startSession,
 
     // react-admin also calls this when there never was a session, or after it has expired.
     async logout() {
@@ -41,11 +38,8 @@ export function createAuthProvider(resources: FeatureResource[]): AuthProvider {
         );
     },
 
-    async checkError(error) {
-      if (hasErrorCode(error, 'unauthenticated')) {
-        throw error;
-      }
-    },
+    // An ended session opens SessionExpiredDialog instead of leaving the page.
+    checkError: () => Promise.resolve(),
 
     async canAccess({resource, action}) {
       const {role} = await queryClient.ensureQueryData(sessionQuery);

@@ -1,11 +1,17 @@
 import type {StaffRole} from '@michikusa/core/contract/route';
 import {
   staffSessionRoutes,
+  type Credentials,
   type StaffSession,
 } from '@michikusa/core/contract/staff/session';
 import {queryOptions} from '@tanstack/react-query';
 import {createContext, use} from 'react';
-import {createApi, setCsrfToken} from '../api/client';
+import {
+  addUnauthenticatedListener,
+  createApi,
+  setCsrfToken,
+} from '../api/client';
+import {queryClient} from '../api/queryClient';
 
 export const sessionApi = createApi(staffSessionRoutes);
 
@@ -15,9 +21,23 @@ export const sessionQuery = queryOptions({
   async queryFn() {
     const session = await sessionApi.getSession();
     setCsrfToken(session.csrfToken);
-    return session;
+    return {...session, isExpired: false};
   },
 });
+
+addUnauthenticatedListener(() =>
+  queryClient.setQueryData(
+    sessionQuery.queryKey,
+    session => session && {...session, isExpired: true},
+  ),
+);
+
+export async function startSession(
+  body: Credentials & {code: string},
+): Promise<void> {
+  await sessionApi.createSession({body});
+  await queryClient.fetchQuery({...sessionQuery, staleTime: 0});
+}
 
 export const SessionContext = createContext<StaffSession | null>(null);
 

@@ -26,7 +26,10 @@ export function Page({
   const heading = translate(title, {smart_count: 2});
   useDocumentMetadata(heading);
   // Announces the new page to screen readers and restarts the tab order at its top.
-  useEffect(() => headingRef.current?.focus({preventScroll: true}), []);
+  useEffect(() => {
+    window.scrollTo(0, 0);
+    headingRef.current?.focus();
+  }, []);
 
   return (
     <Stack gap={2}>

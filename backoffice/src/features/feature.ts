@@ -3,6 +3,9 @@ import {createContext, type ComponentType} from 'react';
 import type {ResourceProps} from 'react-admin';
 import type {Translations} from '../i18n/i18nProvider';
 
+/** Every other page redirects here until the city settings are saved. */
+export const SETUP_PATH = '/setup';
+
 export const MENU_SECTIONS = [
   'overview',
   'content',
@@ -50,7 +53,8 @@ export interface ResourceExtension {
 export interface Feature {
   /**
    * Deeply merged with every other feature's. Shared namespaces: `errors.<code>`,
-   * `auditActions.<resource>.<verb>`, `auditDetails.<key>` and `resources.<name>`.
+   * `auditActions.<resource>.<verb>`, `auditDetails.<key>`, `values.<key>.<value>`
+   * and `resources.<name>`.
    */
   translations: Translations;
   menuItems?: MenuItem[];

@@ -1,24 +1,17 @@
 import AccountCircleOutlined from '@mui/icons-material/AccountCircleOutlined';
 import {Button, Menu, MenuItem} from '@mui/material';
 import {useState} from 'react';
-import {useLogout, useNotify, useTranslate} from 'react-admin';
+import {useTranslate} from 'react-admin';
 import {Link} from 'react-router-dom';
 import {useStaffSession} from '../auth/session';
+import {useSignOut} from '../auth/useSignOut';
 
 export function AccountMenu() {
   const translate = useTranslate();
-  const notify = useNotify();
-  const logout = useLogout();
+  const signOut = useSignOut();
   const {name} = useStaffSession();
   const [anchor, setAnchor] = useState<HTMLElement | null>(null);
   const closeMenu = () => setAnchor(null);
-
-  function signOut() {
-    closeMenu();
-    logout({}, undefined, false).catch((error: Error) =>
-      notify(error.message, {type: 'error'}),
-    );
-  }
 
   return (
     <>

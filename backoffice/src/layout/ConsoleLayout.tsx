@@ -11,8 +11,11 @@ import {
 import {useQuery} from '@tanstack/react-query';
 import {Suspense, useRef, useState, type PropsWithChildren} from 'react';
 import {useTranslate} from 'react-admin';
+import {Navigate, useLocation} from 'react-router-dom';
 import {SessionContext, sessionQuery} from '../auth/session';
+import {SessionExpiredDialog} from '../auth/SessionExpiredDialog';
 import {LoadingState} from '../components/QueryState';
+import {SETUP_PATH} from '../features/feature';
 import {useLanguage} from '../i18n/useLanguage';
 import {AccountMenu} from './AccountMenu';
 import {Navigation} from './Navigation';
@@ -30,6 +33,7 @@ const SKIP_BUTTON_STYLE = {
 export function ConsoleLayout({children}: PropsWithChildren) {
   const translate = useTranslate();
   const language = useLanguage();
+  const {pathname} = useLocation();
   const {data: session} = useQuery(sessionQuery);
   const isWide = useMediaQuery(theme => theme.breakpoints.up('md'), {
     noSsr: true,
@@ -41,8 +45,12 @@ export function ConsoleLayout({children}: PropsWithChildren) {
   if (!session) {
     return <LoadingState />;
   }
+  if (!session.city && pathname !== SETUP_PATH) {
+    return <Navigate replace to={SETUP_PATH} />;
+  }
   return (
     <SessionContext value={session}>
+      {session.isExpired && <SessionExpiredDialog />}
       <Stack direction="row" minHeight="100vh">
         <Button
           variant="contained"

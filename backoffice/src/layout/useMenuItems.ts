@@ -6,12 +6,12 @@ import {
   type MenuItem,
 } from '../features/feature';
 
-/** The signed-in role's menu items, in display order. */
+/** The signed-in role's menu items, in display order. There are none before the first set-up. */
 export function useMenuItems(): MenuItem[] {
-  const {role} = useStaffSession();
+  const {role, city} = useStaffSession();
   const items = use(FeaturesContext)
     .flatMap(feature => feature.menuItems ?? [])
-    .filter(item => item.roles.includes(role));
+    .filter(item => city !== null && item.roles.includes(role));
   return MENU_SECTIONS.flatMap(section =>
     items.filter(item => item.section === section),
   );

@@ -44,7 +44,9 @@ export function createInputStyles({
           '&.Mui-focused .MuiOutlinedInput-notchedOutline': {
             borderColor: palette.secondary.main,
           },
-          '&.Mui-disabled': {backgroundColor: palette.background.default},
+          '&.Mui-disabled, fieldset:disabled &': {
+            backgroundColor: palette.background.default,
+          },
         },
         input: {
           '&:not(textarea)': {paddingBlock: 12.5},

@@ -1,0 +1,50 @@
+import {
+  staffSurveyRoutes,
+  surveyInputSchema,
+} from '@michikusa/core/contract/staff/surveys';
+import BallotOutlined from '@mui/icons-material/BallotOutlined';
+import {DataTable} from 'react-admin';
+import {JapanDateTimeInput} from '../../../forms/JapanDateTimeInput';
+import {JapanDateTimeField} from '../../../lists/JapanDateTimeField';
+import type {ContentKind} from '../contentKind';
+import {BasicsCard} from '../inputs/BasicsCard';
+import {BLANK_QUESTION, QuestionsCard} from '../inputs/QuestionsCard';
+
+function SurveyInputs() {
+  return (
+    <>
+      <BasicsCard textSource="description">
+        <JapanDateTimeInput
+          source="closesAt"
+          label="fields.closesAt"
+          isRequired
+        />
+      </BasicsCard>
+      <QuestionsCard />
+    </>
+  );
+}
+
+export const surveyKind: ContentKind = {
+  name: 'surveys',
+  section: 'content',
+  icon: BallotOutlined,
+  routes: staffSurveyRoutes,
+  schema: surveyInputSchema,
+  defaultValues: {
+    title: '',
+    description: '',
+    closesAt: null,
+    questions: [BLANK_QUESTION],
+  },
+  Inputs: SurveyInputs,
+  columns: (
+    <DataTable.Col
+      source="closesAt"
+      label="fields.closesAt"
+      field={JapanDateTimeField}
+      disableSort
+    />
+  ),
+  isPublishable: true,
+};

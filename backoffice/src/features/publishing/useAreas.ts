@@ -1,0 +1,13 @@
+import {cityRoutes} from '@michikusa/core/contract/city';
+import {useQuery} from '@tanstack/react-query';
+import {createApi} from '../../api/client';
+
+const cityApi = createApi(cityRoutes);
+
+export function useAreas() {
+  const {data} = useQuery({
+    queryKey: ['city'],
+    queryFn: () => cityApi.getCity(),
+  });
+  return data?.areas ?? [];
+}

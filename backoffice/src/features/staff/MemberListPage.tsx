@@ -1,0 +1,46 @@
+import type {StaffMember} from '@michikusa/core/contract/staff/members';
+import {DataTable, Translate} from 'react-admin';
+import {StatusChip} from '../../components/StatusChip';
+import {JapanDateTimeField} from '../../lists/JapanDateTimeField';
+import {ListPage} from '../../lists/ListPage';
+import {RecordLinkField} from '../../lists/RecordLinkField';
+import {SearchFilter} from '../../lists/SearchFilter';
+import {InviteButton} from './InviteButton';
+
+function renderStatus(member: StaffMember) {
+  if (!member.isActive) {
+    return <StatusChip label="staff.deactivated" tone="default" />;
+  }
+  return member.hasPassword ? (
+    <StatusChip label="staff.active" tone="success" />
+  ) : (
+    <StatusChip label="staff.invited" tone="info" />
+  );
+}
+
+export function MemberListPage() {
+  return (
+    <ListPage
+      title="resources.staff.name"
+      description="staff.listDescription"
+      emptyMessage="common.noMatches"
+      sort={{field: 'name', order: 'ASC'}}
+      actions={<InviteButton />}
+      filters={<SearchFilter />}
+    >
+      <DataTable.Col source="name" label="staff.name" field={RecordLinkField} />
+      <DataTable.Col source="email" label="signIn.email" />
+      <DataTable.Col
+        source="role"
+        label="staff.role"
+        render={member => <Translate i18nKey={`values.role.${member.role}`} />}
+      />
+      <DataTable.Col<StaffMember> label="staff.status" render={renderStatus} />
+      <DataTable.Col
+        source="lastSignedInAt"
+        label="staff.lastSignedInAt"
+        field={JapanDateTimeField}
+      />
+    </ListPage>
+  );
+}
