@@ -14,12 +14,14 @@ import {buildMetricsServer} from './src/http/metrics';
 import {startJobRunner} from './src/jobs/runner';
 import {runCommand, SetupError} from './src/setupError';
 
-const BACKOFFICE_DIRECTORY = fileURLToPath(
-  new URL('backoffice', import.meta.url),
-);
 const SHUTDOWN_TIMEOUT_MS = 120_000;
 const LOG_BUFFER_BYTES = 4096;
 const LOG_FLUSH_INTERVAL_MS = 250;
+
+/** `name` is one of the outputs that scripts/buildServer.ts puts beside main.js. */
+function resolveBuildPath(name: string): string {
+  return fileURLToPath(new URL(name, import.meta.url));
+}
 
 /** Buffered, so that a request's log line costs no system call. pino flushes at exit. */
 function createLogger(level: string): Logger {
@@ -76,7 +78,11 @@ runCommand(async () => {
     smsSender: settings.smsGateway && createSmsGateway(settings.smsGateway),
     logger,
     metricsRegistry: settings.metricsAddress ? metricsRegistry : undefined,
-    settings: {...settings.server, backofficeDirectory: BACKOFFICE_DIRECTORY},
+    settings: {
+      ...settings.server,
+      backofficeDirectory: resolveBuildPath('backoffice'),
+      importParserPath: resolveBuildPath('importParser.js'),
+    },
   };
   const app = await buildServer(context);
   const metricsServer = buildMetricsServer(metricsRegistry);

@@ -1,13 +1,16 @@
 import {build} from 'esbuild';
 import {RUNTIME_DEPENDENCIES} from './runtimeDependencies';
 
-const ENTRY_POINTS = ['server/main.ts', 'server/cli.ts'];
+const ENTRY_POINTS = {
+  main: 'server/main.ts',
+  cli: 'server/cli.ts',
+  importParser: 'server/src/modules/imports/parser/importParser.ts',
+};
 
 /** Returns the paths of the source files that went into the bundles. */
 export async function bundleServer(outputDirectory: string): Promise<string[]> {
   const {metafile} = await build({
     entryPoints: ENTRY_POINTS,
-    entryNames: '[name]',
     outdir: outputDirectory,
     bundle: true,
     platform: 'node',

@@ -1,10 +1,10 @@
 import {createServer} from 'node:net';
 import {pino} from 'pino';
 import {expect, onTestFinished} from 'vitest';
-import {openDatabase} from '../../server/src/db/database';
 import {openWorkloadDatabases} from '../../server/src/db/workloads';
 import {TEST_TODAY} from '../fakes/manualClock';
 import {countOutcomes, lockRows} from '../support/concurrency';
+import {connectDatabase} from '../support/connectDatabase';
 import {donatePoints} from '../support/givingRecords';
 import {listenOnLoopback} from '../support/listenOnLoopback';
 import {grantPoints} from '../support/records';
@@ -68,7 +68,7 @@ test('a server that cannot reach its database is healthy but not ready', async (
     createServer(socket => socket.resetAndDestroy()),
   );
   const {app} = await startTestServer(
-    openDatabase(`postgres://city@127.0.0.1:${port}/michikusa`, logger),
+    connectDatabase(`postgres://city@127.0.0.1:${port}/michikusa`),
   );
   expect((await app.inject('/healthz')).statusCode).toBe(200);
   expect((await app.inject('/readyz')).statusCode).toBe(503);

@@ -1,21 +1,16 @@
+import {staffSchoolRoutes} from '@michikusa/core/contract/staff/schools';
 import {pino} from 'pino';
 import {expect, onTestFinished} from 'vitest';
 import {createScratchDatabase} from '../../dev/database/databases';
 import {buildServer} from '../../server/src/buildServer';
-import {openDatabase} from '../../server/src/db/database';
 import {prepareDatabase} from '../../server/src/db/migrate';
 import {MIGRATION_SCRIPTS} from '../../server/src/db/migrations';
 import {countOutcomes, startRequests} from '../support/concurrency';
+import {connectDatabase} from '../support/connectDatabase';
 import {createInjectClient} from '../support/injectClient';
 import {startTestServer, test} from '../support/serverTest';
 
 const logger = pino({level: 'silent'});
-
-function connectDatabase(databaseUrl) {
-  const database = openDatabase(databaseUrl, logger);
-  onTestFinished(() => database.pool.end());
-  return database;
-}
 
 /** `requestCodes` alternates between two servers on one database. */
 async function startServerPair(settings = {}) {
@@ -79,4 +74,30 @@ test('the SMS limit resets at midnight in Japan', async () => {
   expect(await requestCodes(['09012345678'])).toEqual({rate_limited: 1});
   clock.advanceTime(1000);
   expect(await requestCodes(['09012345678'])).toEqual({ok: 1});
+});
+
+test('walkers are served while a staff request waits for a staff connection', async ({
+  server,
+  walker,
+}) => {
+  const staffDatabase = connectDatabase(server.databaseUrl, {max: 1});
+  const app = await buildServer({...server.context, staffDatabase});
+  onTestFinished(() => app.close());
+  const staff = await server.createStaff();
+
+  const onlyStaffClient = await staffDatabase.pool.connect();
+  const staffRequest = createInjectClient(app, staff.headers).sendRequest(
+    staffSchoolRoutes.list,
+  );
+  await expect
+    .poll(() => staffDatabase.pool.waitingCount, {timeout: 30_000})
+    .toBeGreaterThan(0);
+  const summary = await createInjectClient(
+    app,
+    walker.headers,
+  ).api.points.getSummary();
+  onlyStaffClient.release();
+  await staffRequest;
+
+  expect(summary).toMatchObject({balance: 0});
 });

@@ -17,6 +17,7 @@ export async function startSmtpServer(options = {}) {
   const messages = [];
   const smtpServer = new SMTPServer({
     authOptional: true,
+    logger: false,
     disableReverseLookup: true,
     async onData(stream, session, done) {
       messages.unshift({

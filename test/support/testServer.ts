@@ -13,6 +13,21 @@ import {createManualClock} from '../fakes/manualClock';
 import {createInjectClient} from './injectClient';
 import {buildProfileInput, insertCity, insertRow} from './records';
 
+export async function insertSignedInStaff(context, role) {
+  const staff = await insertRow(context.db, 'staffMembers', {
+    email: `${randomUUID()}@example.com`,
+    name: role,
+    role,
+    createdAt: context.clock.now(),
+  });
+  const {token, csrfToken} = await createStaffSession(context, staff.id);
+  const headers = {
+    cookie: `${STAFF_SESSION_COOKIE}=${token}`,
+    [CSRF_HEADER]: csrfToken,
+  };
+  return {...staff, token, headers};
+}
+
 /** The real server on a clone of the template database, with a manual clock and an outbox. */
 export async function createTestServer(
   templateDatabaseName,
@@ -71,21 +86,8 @@ export async function createTestServer(
   }
 
   async function createStaff(role = 'administrator') {
-    const staff = await insertRow(db, 'staffMembers', {
-      email: `${randomUUID()}@example.com`,
-      name: role,
-      role,
-      createdAt: context.clock.now(),
-    });
-    const {token, csrfToken} = await createStaffSession(context, staff.id);
-    return {
-      ...staff,
-      token,
-      ...createInjectClient(app, {
-        cookie: `${STAFF_SESSION_COOKIE}=${token}`,
-        [CSRF_HEADER]: csrfToken,
-      }),
-    };
+    const staff = await insertSignedInStaff(context, role);
+    return {...staff, ...createInjectClient(app, staff.headers)};
   }
 
   async function close() {

@@ -37,21 +37,32 @@ function toApiError(error: FastifyError | Error): ApiError {
   return new ApiError('internal_error', 'The request failed on the server');
 }
 
-export function handleError(
+/** Logs `error` if it is the server's own, and sets the reply's status and headers. */
+export function prepareErrorReply(
   error: FastifyError | Error,
-  request: FastifyRequest,
   reply: FastifyReply,
-): void {
-  const {code, message, details, statusCode} = toApiError(error);
+): ApiError {
+  const apiError = toApiError(error);
+  const {code, details, statusCode} = apiError;
   if (code === 'internal_error') {
-    request.log.error(describeError(error), 'Request failed');
+    reply.log.error(describeError(error), 'Request failed');
   } else if (isTransientDatabaseError(error)) {
-    request.log.warn(describeError(error), 'Database unavailable');
+    reply.log.warn(describeError(error), 'Database unavailable');
   }
   if (details?.retryAfterSeconds !== undefined) {
     reply.header('retry-after', details.retryAfterSeconds);
   }
-  reply.status(statusCode).send({code, message, details});
+  reply.status(statusCode);
+  return apiError;
+}
+
+export function handleError(
+  error: FastifyError | Error,
+  _request: FastifyRequest,
+  reply: FastifyReply,
+): void {
+  const {code, message, details} = prepareErrorReply(error, reply);
+  reply.send({code, message, details});
 }
 
 export function handleUnknownRoute(

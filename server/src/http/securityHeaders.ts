@@ -11,7 +11,7 @@ const API_HEADERS = {
   'x-content-type-options': 'nosniff',
 };
 
-/** The back office's page extends this policy with its map tiles (modules/backofficeFiles). */
+/** The back office's page replaces this policy with one that allows inline styles and map tiles (modules/backofficeFiles). */
 export async function registerSecurityHeaders(
   app: FastifyInstance,
 ): Promise<void> {
@@ -22,7 +22,6 @@ export async function registerSecurityHeaders(
       useDefaults: false,
       directives: {
         defaultSrc: ["'self'"],
-        styleSrc: ["'self'", "'unsafe-inline'"],
         imgSrc: ["'self'", 'data:'],
         objectSrc: ["'none'"],
         baseUri: ["'none'"],

@@ -6,7 +6,7 @@ import {addRoute} from '../../http/router';
 
 const PROBE_OPTIONS = {
   config: {isProbe: true, rateLimit: false},
-  logLevel: 'warn',
+  logLevel: 'error',
 } as const;
 
 const probeResponseSchema = z.object({status: z.string()});
