@@ -1,4 +1,8 @@
-import type {IsoDate} from '@michikusa/core/rules/calendar';
+import {
+  addDays,
+  toJapanDate,
+  type IsoDate,
+} from '@michikusa/core/rules/calendar';
 import {persist} from 'zustand/middleware';
 import {createStore} from 'zustand/vanilla';
 import type {DeviceClass} from '../../src/ports/deviceSystem';
@@ -39,7 +43,8 @@ export interface PhoneState {
 }
 
 const INITIAL_STATE: PhoneState = {
-  stepsByDate: {},
+  // Too few to earn points, but enough for the app to see a connected health store.
+  stepsByDate: {[addDays(toJapanDate(new Date()), -1)]: 1500},
   position: {...CITY_CENTER, accuracyM: 10, isSimulated: false},
   clockOffsetMs: 0,
   network: 'online',

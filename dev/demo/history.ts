@@ -26,12 +26,19 @@ interface DemoWalker {
   createdAt: Date;
 }
 
-function generateSteps({contact}: DemoWalker, date: string): number {
+function generateSteps(
+  {contact}: DemoWalker,
+  date: string,
+  isToday: boolean,
+): number {
   const isTestLogin = WALKER_LOGINS.some(login => login.contact === contact);
   const averageSteps = isTestLogin
     ? TEST_LOGIN_AVERAGE_STEPS
     : 2500 + 8500 * getStableRandom('average', contact);
-  return Math.round(averageSteps * (0.5 + getStableRandom(contact, date)));
+  const dayShare = isToday ? 0.5 : 1;
+  return Math.round(
+    dayShare * averageSteps * (0.5 + getStableRandom(contact, date)),
+  );
 }
 
 /** Syncs the period that ends at the context's time, then sometimes donates. */
@@ -45,7 +52,7 @@ async function loadPeriod(
     .filter(date => date >= toJapanDate(walker.createdAt))
     .map(date => ({
       date,
-      steps: generateSteps(walker, date),
+      steps: generateSteps(walker, date, periodsAgo === 0 && date === lastDate),
       source: 'healthKit' as const,
     }));
   const {balance} = await syncSteps(context, walker.id, days);

@@ -9,7 +9,8 @@ const GRANTED_PERMISSIONS = {
 };
 
 function buildInitialStorage(walker, phoneState) {
-  const serializePhoneState = state => JSON.stringify({version: 0, state});
+  const serializePhoneState = state =>
+    JSON.stringify({version: 0, state: {stepsByDate: {}, ...state}});
   if (!walker) {
     return {[PHONE_STATE_KEY]: serializePhoneState(phoneState)};
   }

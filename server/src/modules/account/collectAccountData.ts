@@ -1,0 +1,93 @@
+import type {Database} from '../../db/database';
+import {getAccount} from '../profile/queries';
+
+function buildSectionQueries(db: Database, walkerId: string) {
+  return {
+    dailySteps: db
+      .selectFrom('dailySteps')
+      .select(['date', 'steps', 'source', 'syncedAt', 'correctionReason'])
+      .where('walkerId', '=', walkerId)
+      .orderBy('date'),
+    weightEntries: db
+      .selectFrom('weightEntries')
+      .select(['date', 'weightKg'])
+      .where('walkerId', '=', walkerId)
+      .where('weightKg', 'is not', null)
+      .orderBy('date'),
+    ledger: db
+      .selectFrom('ledgerEntries')
+      .select(['date', 'kind', 'amount', 'label', 'fiscalYear', 'createdAt'])
+      .where('walkerId', '=', walkerId)
+      .orderBy('id'),
+    donations: db
+      .selectFrom('donations')
+      .leftJoin('schools', 'schools.id', 'schoolId')
+      .select([
+        'name as school',
+        'points',
+        'ticketsIssued',
+        'isStanding',
+        'fiscalYear',
+        'createdAt',
+      ])
+      .where('walkerId', '=', walkerId)
+      .orderBy('createdAt'),
+    drawEntries: db
+      .selectFrom('rewardEntrants')
+      .innerJoin('rewards', 'rewards.id', 'rewardId')
+      .select(['title', 'drawAt', 'entryNumber', 'tickets', 'result'])
+      .where('walkerId', '=', walkerId)
+      .orderBy('drawAt'),
+    courseRuns: db
+      .selectFrom('courseRuns')
+      .innerJoin('courses', 'courses.id', 'courseId')
+      .select(['title', 'courseType', 'state', 'startedAt', 'endedAt'])
+      .where('walkerId', '=', walkerId)
+      .orderBy('startedAt'),
+    events: db
+      .selectFrom('eventParticipations')
+      .innerJoin('events', 'events.id', 'eventId')
+      .select(['title', 'createdAt'])
+      .where('walkerId', '=', walkerId)
+      .orderBy('createdAt'),
+    stamps: db
+      .selectFrom('stamps')
+      .innerJoin('rallySpots', 'rallySpots.id', 'spotId')
+      .select(['name', 'createdAt'])
+      .where('walkerId', '=', walkerId)
+      .orderBy('createdAt'),
+    surveyAnswers: db
+      .selectFrom('surveyAnswers')
+      .innerJoin('surveys', 'surveys.id', 'surveyId')
+      .select(['title', 'questions', 'answers', 'createdAt'])
+      .where('walkerId', '=', walkerId)
+      .orderBy('createdAt'),
+    groups: db
+      .selectFrom('memberships')
+      .innerJoin('groups', 'groups.id', 'groupId')
+      .select(['name', 'kind', 'joinedAt'])
+      .where('walkerId', '=', walkerId)
+      .orderBy('joinedAt'),
+  };
+}
+
+/** Everything recorded about one walker, read from a single snapshot. */
+export function collectAccountData(
+  db: Database,
+  walkerId: string,
+): Promise<Record<string, unknown>> {
+  return db
+    .transaction()
+    .setIsolationLevel('repeatable read')
+    .execute(async trx => {
+      const sections: Record<string, unknown> = {
+        account: await getAccount(trx, walkerId),
+      };
+      for (const [name, query] of Object.entries(
+        buildSectionQueries(trx, walkerId),
+      )) {
+        sections[name] = await query.execute();
+      }
+      return sections;
+    });
+}

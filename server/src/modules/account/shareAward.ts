@@ -1,0 +1,42 @@
+import {SHARE_POINTS} from '@michikusa/core/rules/awards';
+import type {Database} from '../../db/database';
+import {lockWalker, postLedgerEntry} from '../../ledger/postings';
+
+export async function isShareAwardAvailable(
+  db: Database,
+  walkerId: string,
+): Promise<boolean> {
+  const shareEntries = db
+    .selectFrom('ledgerEntries')
+    .select('id')
+    .where('walkerId', '=', walkerId)
+    .where('kind', '=', 'share');
+  const walker = await db
+    .selectFrom('walkers')
+    .select('id')
+    .where('id', '=', walkerId)
+    .where('isReregistered', '=', false)
+    .where(eb => eb.not(eb.exists(shareEntries)))
+    .executeTakeFirst();
+  return walker !== undefined;
+}
+
+/** Returns the points awarded. */
+export function claimShareAward(
+  db: Database,
+  walkerId: string,
+  now: Date,
+): Promise<number> {
+  return db.transaction().execute(async trx => {
+    const {isReregistered} = await lockWalker(trx, walkerId);
+    if (isReregistered) {
+      return 0;
+    }
+    const {postedAmount} = await postLedgerEntry(
+      trx,
+      {walkerId, kind: 'share', refId: 'share', amount: SHARE_POINTS},
+      now,
+    );
+    return postedAmount;
+  });
+}
