@@ -1,3 +1,4 @@
+import {purgeUnusedImages} from '../modules/images/purgeUnusedImages';
 import type {JobDefinition} from './job';
 
 const EXPIRING_TABLES = [
@@ -20,5 +21,6 @@ export const purgeExpiredJob: JobDefinition = {
         .where('expiresAt', '<=', clock.now())
         .execute();
     }
+    await purgeUnusedImages(db, clock.now());
   },
 };

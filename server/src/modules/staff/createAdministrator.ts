@@ -27,14 +27,13 @@ export function createAdministrator(
       );
     }
     const columns = {
-      name,
       role: 'administrator',
       isActive: true,
       version: (existing?.version ?? 0) + 1,
     } as const;
     const {id} = await trx
       .insertInto('staffMembers')
-      .values({...columns, email, createdAt: now})
+      .values({...columns, email, name, createdAt: now})
       .onConflict(conflict => conflict.column('email').doUpdateSet(columns))
       .returning('id')
       .executeTakeFirstOrThrow();
@@ -44,7 +43,7 @@ export function createAdministrator(
         staffId: null,
         action: 'staff.createAdministrator',
         targetId: id,
-        targetLabel: name,
+        targetLabel: existing?.name ?? name,
       },
       now,
     );
