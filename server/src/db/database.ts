@@ -31,10 +31,13 @@ export function createPool(
     ...config,
   });
   // An `error` event without a listener ends the process. The pool replaces the connection itself.
-  const logConnectionError = (error: Error) =>
-    logger.warn({reason: error.message}, 'Database connection lost');
-  pool.on('error', logConnectionError);
-  pool.on('connect', client => client.on('error', logConnectionError));
+  pool.on('connect', client =>
+    client.on('error', error =>
+      logger.warn({reason: error.message}, 'Database connection lost'),
+    ),
+  );
+  // The pool re-emits the errors of idle connections, which are logged above.
+  pool.on('error', () => undefined);
   return pool;
 }
 
