@@ -1,0 +1,114 @@
+import SearchNormal1 from 'iconsax-react-nativejs/dist/esm/SearchNormal1';
+import {useState, type ReactNode} from 'react';
+import {useTranslation} from 'react-i18next';
+import {View} from 'react-native';
+import {AppText} from '../../../components/AppText';
+import {Card} from '../../../components/cards/Card';
+import {QueryView} from '../../../components/feedback/QueryView';
+import {TextBox} from '../../../components/form/TextBox';
+import {InnerHeader} from '../../../components/layout/InnerHeader';
+import {ListScreen} from '../../../components/layout/ListScreen';
+import {Tag} from '../../../components/Tag';
+import {TopTabs} from '../../../components/TopTabs';
+import {searchSchools} from '../../../utils/helpers/schoolSearch';
+import {useLastDonatedSchool} from '../../../utils/hooks/schools/useLastDonatedSchool';
+import {useSchools} from '../../../utils/hooks/schools/useSchools';
+import {useWardName} from '../../../utils/hooks/schools/useWardName';
+import {SchoolRow} from './SchoolRow';
+
+const ALL_WARDS = '';
+
+interface SchoolPickerProps {
+  title: string;
+  /** Receives null for "no school". */
+  onSelect: (schoolId: string | null) => void;
+  /** Shown above the search field. */
+  children?: ReactNode;
+}
+
+/** A whole screen that lists the schools, searchable by name, reading and ward. */
+export function SchoolPicker({title, onSelect, children}: SchoolPickerProps) {
+  const {t} = useTranslation();
+  const [searchText, setSearchText] = useState('');
+  const [selectedWard, setSelectedWard] = useState(ALL_WARDS);
+  const schoolsQuery = useSchools();
+  const lastSchool = useLastDonatedSchool();
+  const getWardName = useWardName();
+
+  const schools = schoolsQuery.data ?? [];
+  const wards = [
+    ...new Set(schools.flatMap(school => school.ward || [])),
+  ].sort();
+  const isSearching = searchText.trim() !== '';
+  const listedSchools = isSearching
+    ? searchSchools(schools, searchText)
+    : schools.filter(
+        school => selectedWard === ALL_WARDS || school.ward === selectedWard,
+      );
+
+  return (
+    <ListScreen
+      hue="violet"
+      header={<InnerHeader title={title} />}
+      items={listedSchools}
+      getItemKey={school => school.id}
+      renderItem={school => (
+        <Card onPress={() => onSelect(school.id)}>
+          <SchoolRow school={school} />
+        </Card>
+      )}
+    >
+      {children}
+      <View className="gap-1.5">
+        <AppText variant="strong">{t('give.schools.search')}</AppText>
+        <TextBox
+          icon={SearchNormal1}
+          accessibilityLabel={t('give.schools.search')}
+          placeholder={t('give.schools.searchHint')}
+          value={searchText}
+          onChangeText={setSearchText}
+          autoCapitalize="none"
+          enterKeyHint="search"
+          clearButtonMode="while-editing"
+        />
+      </View>
+      {!isSearching && (
+        <>
+          {lastSchool && (
+            <Card onPress={() => onSelect(lastSchool.id)}>
+              <SchoolRow
+                school={lastSchool}
+                trailing={<Tag hue="violet" label={t('give.schools.last')} />}
+              />
+            </Card>
+          )}
+          <Card onPress={() => onSelect(null)}>
+            <SchoolRow school={null} />
+          </Card>
+          {wards.length > 1 && (
+            <TopTabs
+              tabs={[
+                {value: ALL_WARDS, label: t('give.schools.allWards')},
+                ...wards.map(ward => ({value: ward, label: getWardName(ward)})),
+              ]}
+              selectedValue={selectedWard}
+              onSelect={setSelectedWard}
+            />
+          )}
+        </>
+      )}
+      <QueryView
+        query={schoolsQuery}
+        emptyState={{
+          isEmpty: () => listedSchools.length === 0,
+          icon: SearchNormal1,
+          hue: 'violet',
+          title: t('give.schools.emptyTitle'),
+          message: t(
+            isSearching ? 'give.schools.noMatch' : 'give.schools.noSchools',
+          ),
+        }}
+      />
+    </ListScreen>
+  );
+}

@@ -1,0 +1,11 @@
+import type {School} from '@michikusa/core/contract/schools';
+import {normalizeSearchText} from '@michikusa/core/rules/typedText';
+
+/** The schools whose name, reading or ward contains every word of `query`. */
+export function searchSchools(schools: School[], query: string): School[] {
+  const words = query.split(/\s+/).map(normalizeSearchText);
+  return schools.filter(({name, nameKana, ward}) => {
+    const fields = [name, nameKana ?? '', ward ?? ''].map(normalizeSearchText);
+    return words.every(word => fields.some(field => field.includes(word)));
+  });
+}
