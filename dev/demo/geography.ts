@@ -1,3 +1,9 @@
+import {
+  EARTH_RADIUS_M,
+  toRadians,
+  type Coordinate,
+} from '@michikusa/core/rules/geo';
+
 /** Nagihara is an invented city. */
 export const CITY_CENTER = {lat: 34.72, lng: 137.55};
 
@@ -9,3 +15,23 @@ export const WARDS = [
   {name: '若草区', nameEn: 'Wakakusa'},
   {name: '朝日区', nameEn: 'Asahi'},
 ];
+
+const METERS_PER_DEGREE = EARTH_RADIUS_M * toRadians(1);
+
+/** Metres east and north of an origin. */
+export type Offset = readonly [eastM: number, northM: number];
+
+export function addOffset(
+  origin: Coordinate,
+  [eastM, northM]: Offset,
+): Coordinate {
+  return {
+    lat: origin.lat + northM / METERS_PER_DEGREE,
+    lng:
+      origin.lng + eastM / METERS_PER_DEGREE / Math.cos(toRadians(origin.lat)),
+  };
+}
+
+export function toCityCoordinate(offset: Offset): Coordinate {
+  return addOffset(CITY_CENTER, offset);
+}

@@ -27,16 +27,36 @@ create table course_runs (
   course_id uuid not null references courses,
   state course_run_state not null default 'active',
   started_at timestamptz not null,
+  -- By the server's clock. A completed run earns in the fiscal year of this time.
   ended_at timestamptz,
   passed_indexes integer[] not null default '{}',
   -- Copied from the course at the start, so that later edits leave the run intact.
   course_type course_type not null,
   length_m integer not null,
   points integer not null,
-  checkpoints jsonb not null default '[]'
+  checkpoints jsonb not null default '[]',
+  -- Set at completion: points, or 0 where the course had already earned in that fiscal year.
+  points_awarded integer not null default 0,
+  -- The distance with which a virtual run was completed.
+  final_progress_m integer
 );
 create index on course_runs (walker_id);
 create index on course_runs (course_id);
+create unique index course_runs_one_active_real on course_runs (walker_id)
+  where state = 'active' and course_type = 'real';
+create unique index course_runs_one_active_virtual on course_runs (walker_id, course_id)
+  where state = 'active' and course_type = 'virtual';
+
+-- A volatile function takes a new snapshot, so a step sync sees a run that was
+-- joined while the sync waited for the walker's lock.
+create function has_active_virtual_run(target_walker_id uuid)
+returns boolean language plpgsql volatile as $$
+begin
+  return exists (
+    select from course_runs
+    where walker_id = target_walker_id and state = 'active' and course_type = 'virtual'
+  );
+end $$;
 
 create table events (
   id uuid primary key default gen_random_uuid(),
@@ -61,7 +81,9 @@ create table event_participations (
   event_id uuid not null references events,
   fiscal_year integer not null,
   created_at timestamptz not null,
-  primary key (walker_id, event_id, fiscal_year)
+  -- The event's points at the time. An event earns once, even if it spans two fiscal years.
+  points integer not null default 0,
+  primary key (walker_id, event_id)
 );
 create index on event_participations (event_id);
 
@@ -83,6 +105,8 @@ create table stamps (
   spot_id uuid not null references rally_spots,
   fiscal_year integer not null,
   created_at timestamptz not null,
+  -- The spot's points at the time.
+  points integer not null default 0,
   primary key (walker_id, spot_id, fiscal_year)
 );
 create index on stamps (spot_id);

@@ -12,6 +12,7 @@ import {
 import {MAX_DAILY_STEPS, STEP_THRESHOLDS} from '@michikusa/core/rules/steps';
 import type {ServerContext} from '../../context';
 import {requireFound} from '../../http/requireFound';
+import {completeDueVirtualRuns} from '../courses/virtualRuns';
 
 const THRESHOLD_STEPS = STEP_THRESHOLDS.map(threshold => threshold.steps);
 const THRESHOLD_POINTS = STEP_THRESHOLDS.map(threshold => threshold.points);
@@ -45,7 +46,10 @@ export const SYNC_STEPS_SQL = `
     join unnest($6::integer[], $7::integer[]) as threshold (steps, points) on day.steps >= threshold.steps
     where day.date >= $8 and day.date > coalesce(walker.steps_earn_after, '-infinity')
   )
-  select result.posted_amount as "pointsAwarded", result.new_balance as balance
+  select
+    result.posted_amount as "pointsAwarded",
+    result.new_balance as balance,
+    has_active_virtual_run(walker.id) as "hasVirtualRun"
   from walker, awards, post_ledger_entries(walker.id, $9, awards.postings, $2, false) as result`;
 
 export function buildSyncParameters(
@@ -95,6 +99,7 @@ export async function syncSteps(
   const {rows} = await context.pool.query<{
     pointsAwarded: number;
     balance: number;
+    hasVirtualRun: boolean;
   }>({
     name: 'sync_steps',
     text: SYNC_STEPS_SQL,
@@ -104,8 +109,14 @@ export async function syncSteps(
       now,
     ),
   });
+  const stepAward = requireFound(rows[0], `Walker ${walkerId}`);
+  // If this fails, the phone repeats the sync, and the repeat finds the run still due.
+  const courseAward = stepAward.hasVirtualRun
+    ? await completeDueVirtualRuns(context.db, walkerId, now)
+    : undefined;
   return {
-    ...requireFound(rows[0], `Walker ${walkerId}`),
+    balance: (courseAward ?? stepAward).balance,
+    pointsAwarded: stepAward.pointsAwarded + (courseAward?.postedAmount ?? 0),
     days: days.map(day => ({date: day.date, status: getDayStatus(day, today)})),
   };
 }
