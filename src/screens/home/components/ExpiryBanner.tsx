@@ -1,7 +1,47 @@
-export function ExpiryBanner(_props: {
-  date: string;
+import {
+  countDaysBetween,
+  isExpiryWarningPeriod,
+  type IsoDate,
+} from '@michikusa/core/rules/calendar';
+import Timer1 from 'iconsax-react-nativejs/dist/esm/Timer1';
+import {useTranslation} from 'react-i18next';
+import {PillButton} from '../../../components/buttons/PillButton';
+import {Banner} from '../../../components/feedback/Banner';
+import {useAppNavigation} from '../../../navigation/useAppNavigation';
+
+interface ExpiryBannerProps {
+  date: IsoDate;
   balance: number;
-  expiresOn: string;
-}) {
-  return null;
+  expiresOn: IsoDate;
+}
+
+export function ExpiryBanner({date, balance, expiresOn}: ExpiryBannerProps) {
+  const {t} = useTranslation();
+  const navigation = useAppNavigation();
+  const remainingDays = countDaysBetween(date, expiresOn);
+  if (balance === 0 || remainingDays < 0 || !isExpiryWarningPeriod(date)) {
+    return null;
+  }
+  return (
+    <Banner
+      hue="orange"
+      icon={Timer1}
+      title={
+        remainingDays === 0
+          ? t('expiry.banner.lastDay')
+          : t('expiry.banner.daysLeft', {count: remainingDays})
+      }
+      message={t('expiry.banner.message', {count: balance})}
+    >
+      <PillButton
+        label={t('expiry.banner.donate')}
+        onPress={() => navigation.navigate('Donate')}
+      />
+      <PillButton
+        variant="outline"
+        label={t('expiry.banner.standingDonation')}
+        onPress={() => navigation.navigate('StandingDonation')}
+      />
+    </Banner>
+  );
 }
