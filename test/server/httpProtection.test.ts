@@ -106,6 +106,22 @@ test('a full query queue sheds requests, but not the health check, until it drai
   expect((await app.inject('/v1/city')).statusCode).toBe(200);
 });
 
+test('requests are shed once the event loop is delayed past its limit', async () => {
+  const {app} = await startTestServer({
+    settings: {
+      loadLimits: {
+        maxEventLoopDelayMs: Number.MIN_VALUE,
+        maxQueuedQueries: Infinity,
+      },
+    },
+  });
+  await expect
+    .poll(async () => (await app.inject('/v1/city')).statusCode, {
+      timeout: 30_000,
+    })
+    .toBe(503);
+});
+
 test('API replies, errors included, are neither cached nor sniffed', async ({
   server,
 }) => {
