@@ -1,20 +1,29 @@
+import type {WalkerErrorCode} from '@michikusa/core/contract/errorCodes';
+import type {WeightEntry} from '@michikusa/core/contract/weight';
 import {createStore} from 'zustand/vanilla';
 import type {HealthAccess} from '../ports/stepSource';
+import type {QueuedSteps} from './syncQueue';
 
 export interface SyncStatus {
   /** Null until the first check. */
   healthAccess: HealthAccess | null;
   /** iOS reports denied access as an empty store, so an empty week counts as not connected. */
   isLastWeekEmpty: boolean;
-  isSyncing: boolean;
-  failure: 'read' | 'send' | null;
+  hasReadFailed: boolean;
+  /** Null unless the last attempt to send failed. `attemptCount` counts consecutive failures. */
+  sendFailure: {code: WalkerErrorCode; attemptCount: number} | null;
+  /** From the last replies. Screens show these between a record leaving the queue and their refetch. */
+  acceptedSteps: QueuedSteps[];
+  acceptedWeights: {walkerId: string; entries: WeightEntry[]} | null;
 }
 
 export function createSyncStatusStore() {
   return createStore<SyncStatus>(() => ({
     healthAccess: null,
     isLastWeekEmpty: false,
-    isSyncing: false,
-    failure: null,
+    hasReadFailed: false,
+    sendFailure: null,
+    acceptedSteps: [],
+    acceptedWeights: null,
   }));
 }

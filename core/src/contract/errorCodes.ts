@@ -11,7 +11,6 @@ import {SIGN_IN_ERROR_STATUSES} from './errorCodes/signIn';
 import {STAFF_ERROR_STATUSES} from './errorCodes/staff';
 import {SURVEYS_ERROR_STATUSES} from './errorCodes/surveys';
 import {WALKS_ERROR_STATUSES} from './errorCodes/walks';
-import {WEIGHT_ERROR_STATUSES} from './errorCodes/weight';
 
 /** The codes that the phone app can receive, and therefore translates. */
 export const WALKER_ERROR_STATUSES = {
@@ -23,7 +22,6 @@ export const WALKER_ERROR_STATUSES = {
   ...SIGN_IN_ERROR_STATUSES,
   ...SURVEYS_ERROR_STATUSES,
   ...WALKS_ERROR_STATUSES,
-  ...WEIGHT_ERROR_STATUSES,
 };
 
 /** Every error code, with its HTTP status. */

@@ -1,12 +1,24 @@
+import {MAX_DAILY_STEPS} from '@michikusa/core/rules/steps';
 import {v4 as generateUuid} from 'uuid';
 import type {DailyStepTotal} from '../../ports/stepSource';
 import type {AppStores} from '../../store/appStores';
-import type {QueuedRecord} from '../../store/syncQueue';
+import type {
+  QueuedRecord,
+  QueuedSteps,
+  QueuedWeight,
+  Refusal,
+} from '../../store/syncQueue';
+import {advanceQueuedDate} from './stepCursors';
 
 type QueueStore = AppStores['syncQueue'];
+export type WeightChange = Pick<QueuedWeight, 'date' | 'weightKg'>;
+export type RefusedRecord = QueuedRecord & {refusal: Refusal};
 
-function getRecordKey(record: QueuedRecord): string {
-  return `${record.walkerId}:${record.kind}:${record.date}`;
+/** Had `queued` been sent in time, the server would have kept it over a lower total. */
+function isHigherPendingTotal(queued: QueuedSteps, steps: number): boolean {
+  return (
+    !queued.refusal && queued.steps > steps && queued.steps <= MAX_DAILY_STEPS
+  );
 }
 
 /** Queues the totals and advances the account's cursor in one write. */
@@ -15,31 +27,66 @@ export async function enqueueStepTotals(
   walkerId: string,
   totals: DailyStepTotal[],
 ): Promise<void> {
-  const lastQueuedDate = totals
-    .map(total => total.date)
-    .sort()
-    .pop();
-  if (!lastQueuedDate) {
+  if (totals.length === 0) {
     return;
   }
   const {records, stepCursors} = queue.getState();
-  const recordsByKey = new Map(
-    records.map(record => [getRecordKey(record), record]),
+  const isOwnSteps = (record: QueuedRecord): record is QueuedSteps =>
+    record.kind === 'steps' && record.walkerId === walkerId;
+  const queuedByDate = new Map(
+    records.filter(isOwnSteps).map(record => [record.date, record]),
   );
-  for (const total of totals) {
-    const record: QueuedRecord = {
-      ...total,
-      kind: 'steps',
-      id: generateUuid(),
-      walkerId,
-    };
-    recordsByKey.set(getRecordKey(record), record);
-  }
+
+  const readRecords = totals.map((total): QueuedSteps => {
+    const queued = queuedByDate.get(total.date);
+    if (queued && isHigherPendingTotal(queued, total.steps)) {
+      return queued;
+    }
+    const isDismissed = queued?.isDismissed;
+    return {...total, kind: 'steps', id: generateUuid(), walkerId, isDismissed};
+  });
+  const readDates = totals.map(total => total.date);
+  const otherRecords = records.filter(
+    record =>
+      !isOwnSteps(record) ||
+      !(readDates.includes(record.date) || isDismissedRefusal(record)),
+  );
+
   await queue.saveState({
-    records: [...recordsByKey.values()],
-    stepCursors: [
-      ...stepCursors.filter(cursor => cursor.walkerId !== walkerId),
-      {walkerId, lastQueuedDate},
+    records: [...otherRecords, ...readRecords],
+    stepCursors: advanceQueuedDate(stepCursors, walkerId, readDates),
+  });
+}
+
+/** Queues an edit, or a deletion when `weightKg` is null, in place of any earlier one for that date. */
+export function enqueueWeightChange(
+  queue: QueueStore,
+  walkerId: string,
+  {date, weightKg}: WeightChange,
+  now: Date,
+): Promise<void> {
+  const state = queue.getState();
+  const editCounter = {
+    counterId: state.editCounter?.counterId ?? generateUuid(),
+    sequence: (state.editCounter?.sequence ?? 0) + 1,
+  };
+  const isReplaced = (record: QueuedRecord) =>
+    record.kind === 'weight' &&
+    record.walkerId === walkerId &&
+    record.date === date;
+  return queue.saveState({
+    editCounter,
+    records: [
+      ...state.records.filter(record => !isReplaced(record)),
+      {
+        ...editCounter,
+        kind: 'weight',
+        id: generateUuid(),
+        walkerId,
+        date,
+        weightKg,
+        editedAtMs: now.getTime(),
+      },
     ],
   });
 }
@@ -53,18 +100,35 @@ export function listPendingRecords(
   );
 }
 
-/** Removes accepted records and marks refused ones. `outcomes` maps a record's id to its refusal, or null. */
-export function settleRecords(
+function isDismissedRefusal(record: QueuedRecord): boolean {
+  return (
+    record.kind === 'steps' && Boolean(record.refusal && record.isDismissed)
+  );
+}
+
+/** The refusals that the walker has not dismissed. */
+export function listRefusedRecords(
+  records: QueuedRecord[],
+  walkerId: string | null,
+): RefusedRecord[] {
+  return records.filter(
+    (record): record is RefusedRecord =>
+      record.walkerId === walkerId &&
+      record.refusal !== undefined &&
+      !isDismissedRefusal(record),
+  );
+}
+
+export function dismissRefusedRecords(
   queue: QueueStore,
-  outcomes: Map<string, string | null>,
+  walkerId: string | null,
 ): Promise<void> {
-  const records = queue
-    .getState()
-    .records.filter(record => outcomes.get(record.id) !== null)
-    .map(record => ({
-      ...record,
-      refusal: outcomes.get(record.id) ?? record.refusal,
-    }));
+  const records = queue.getState().records.flatMap((record): QueuedRecord[] => {
+    if (record.walkerId !== walkerId || !record.refusal) {
+      return [record];
+    }
+    return record.kind === 'steps' ? [{...record, isDismissed: true}] : [];
+  });
   return queue.saveState({records});
 }
 
@@ -73,8 +137,9 @@ export function discardAccountRecords(
   queue: QueueStore,
   walkerId: string,
 ): Promise<void> {
-  const {records} = queue.getState();
+  const {records, lastSync} = queue.getState();
   return queue.saveState({
     records: records.filter(record => record.walkerId !== walkerId),
+    lastSync: lastSync?.walkerId === walkerId ? null : lastSync,
   });
 }

@@ -5,7 +5,7 @@ import {
   getFirstDateToRead,
   getLastDateOfOtherAccounts,
   getResyncFirstDate,
-} from './stepRange';
+} from './stepCursors';
 
 /** Reads the totals that this phone may send for `walkerId`, and records the state of health access. */
 export async function readSendableTotals(

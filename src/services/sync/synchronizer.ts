@@ -1,12 +1,18 @@
-import type {SyncStatus} from '../../store/syncStatus';
+import type {WalkerErrorCode} from '@michikusa/core/contract/errorCodes';
+import {getErrorCode} from '../apiErrors';
 import type {SyncDependencies} from './dependencies';
 import {drainQueue, type DrainResult} from './drainQueue';
 import {enqueueStepTotals} from './queue';
 import {readSendableTotals} from './readSteps';
 
+/** No method rejects; failures go to the sync status. */
 export interface Synchronizer {
-  /** Queues the phone's steps, then drains the queue. Never rejects; failures go to the sync status. */
+  /** Queues the phone's steps if they have changed, then drains the queue. */
   synchronize(): Promise<void>;
+  /** Like `synchronize`, but sends recent steps even if they have not changed. */
+  resendSteps(): Promise<void>;
+  /** Like `synchronize`, but after a failed send it only queues, and leaves sending to the retry. */
+  pollSteps(): Promise<void>;
 }
 
 export function createSynchronizer(
@@ -15,6 +21,7 @@ export function createSynchronizer(
 ): Synchronizer {
   const {session, syncQueue, syncStatus} = dependencies.stores;
   let lastQueuedSnapshot = '';
+  let isSendRequested = false;
   let currentRun = Promise.resolve();
   let nextRun: Promise<void> | null = null;
 
@@ -22,37 +29,45 @@ export function createSynchronizer(
     const totals = await readSendableTotals(dependencies, walkerId);
     // A walker who has not moved since the last read costs the server nothing.
     const snapshot = JSON.stringify([walkerId, totals]);
-    if (snapshot !== lastQueuedSnapshot) {
+    const isStillSignedIn = session.getState().walkerId === walkerId;
+    if (isStillSignedIn && snapshot !== lastQueuedSnapshot) {
       await enqueueStepTotals(syncQueue, walkerId, totals);
       lastQueuedSnapshot = snapshot;
     }
   }
 
+  async function sendPendingRecords(): Promise<WalkerErrorCode | null> {
+    const result = await drainQueue(dependencies);
+    if (result.sentCount > 0) {
+      onRecordsSent(result);
+    }
+    return result.errorCode;
+  }
+
   async function runSync(): Promise<void> {
     const {walkerId, hasProfile} = session.getState();
+    const {sendFailure} = syncStatus.getState();
+    const shouldSend = isSendRequested || !sendFailure;
+    isSendRequested = false;
     if (!walkerId || !hasProfile) {
       return;
     }
-    syncStatus.setState({isSyncing: true});
-    let failure: SyncStatus['failure'] = null;
-    try {
-      await queueSteps(walkerId);
-    } catch {
-      failure = 'read';
+
+    const hasReadFailed = await queueSteps(walkerId).then(
+      () => false,
+      () => true,
+    );
+    syncStatus.setState({hasReadFailed});
+
+    if (shouldSend) {
+      const code = await sendPendingRecords().catch(getErrorCode);
+      const attemptCount = (sendFailure?.attemptCount ?? 0) + 1;
+      syncStatus.setState({sendFailure: code && {code, attemptCount}});
     }
-    try {
-      const result = await drainQueue(dependencies);
-      if (result.sentCount > 0) {
-        onRecordsSent(result);
-      }
-    } catch {
-      failure = 'send';
-    }
-    syncStatus.setState({isSyncing: false, failure});
   }
 
   // Calls made during a run share one further run, which sees everything they queued.
-  function synchronize(): Promise<void> {
+  function requestRun(): Promise<void> {
     nextRun ??= currentRun.then(() => {
       nextRun = null;
       currentRun = runSync();
@@ -61,5 +76,15 @@ export function createSynchronizer(
     return nextRun;
   }
 
-  return {synchronize};
+  function synchronize(): Promise<void> {
+    isSendRequested = true;
+    return requestRun();
+  }
+
+  function resendSteps(): Promise<void> {
+    lastQueuedSnapshot = '';
+    return synchronize();
+  }
+
+  return {synchronize, resendSteps, pollSteps: requestRun};
 }

@@ -14,6 +14,7 @@ create table notice_reads (
   notice_id uuid not null references notices on delete cascade,
   primary key (walker_id, notice_id)
 );
+create index on notice_reads (notice_id);
 
 create table surveys (
   id uuid primary key default gen_random_uuid(),

@@ -1,1 +1,22 @@
-export function registerSurveyRoutes(): void {}
+import {surveyRoutes} from '@michikusa/core/contract/surveys';
+import type {FastifyInstance} from 'fastify';
+import type {ServerContext} from '../../context';
+import {addRoute} from '../../http/router';
+import {getSurvey, listSurveys} from './queries';
+import {submitAnswers} from './submitAnswers';
+
+export function registerSurveyRoutes(
+  app: FastifyInstance,
+  context: ServerContext,
+): void {
+  const {db, clock} = context;
+  addRoute(app, surveyRoutes.listSurveys, async ({walkerId}) => ({
+    surveys: await listSurveys(db, walkerId, clock.now()),
+  }));
+  addRoute(app, surveyRoutes.getSurvey, ({walkerId, params}) =>
+    getSurvey(db, walkerId, params.id, clock.now()),
+  );
+  addRoute(app, surveyRoutes.submitAnswers, ({walkerId, params, body}) =>
+    submitAnswers(context, walkerId, params.id, body),
+  );
+}

@@ -1,8 +1,9 @@
 import {summarizeActivity} from '@michikusa/core/rules/body';
 import {getMonthFirstDate} from '@michikusa/core/rules/calendar';
+import type {QueuedSteps} from '../../../store/syncQueue';
 import {useToday} from '../common/useToday';
 import {useHealthConnection} from '../sync/useHealthConnection';
-import {usePendingRecords} from '../sync/usePendingRecords';
+import {useLocalSteps} from '../sync/useLocalSteps';
 import type {CachedHome} from './useHome';
 
 const EMPTY_DAY = {
@@ -14,7 +15,7 @@ const EMPTY_DAY = {
 /** The server's figures, brought up to date with the phone's date and its unsent steps. */
 export function useCurrentActivity(home: CachedHome) {
   const phoneDate = useToday();
-  const pendingRecords = usePendingRecords();
+  const {accepted, pending} = useLocalSteps();
   const {isDenied} = useHealthConnection();
 
   const date = home.fetchedOn === phoneDate ? home.date : phoneDate;
@@ -23,21 +24,19 @@ export function useCurrentActivity(home: CachedHome) {
     getMonthFirstDate(date) === getMonthFirstDate(home.date)
       ? home.month.steps
       : 0;
-  const queuedSteps =
-    pendingRecords.find(record => record.date === date)?.steps ?? 0;
-  const unsentSteps = storedDay.isCorrected
-    ? 0
-    : Math.max(0, queuedSteps - storedDay.steps);
+  const findSteps = (records: QueuedSteps[]) =>
+    storedDay.isCorrected
+      ? 0
+      : (records.find(record => record.date === date)?.steps ?? 0);
+  const sentSteps = Math.max(storedDay.steps, findSteps(accepted));
+  const steps = Math.max(sentSteps, findSteps(pending));
 
   return {
     date,
-    today: summarizeActivity(
-      isDenied ? 0 : storedDay.steps + unsentSteps,
-      home,
-    ),
-    month: summarizeActivity(storedMonthSteps + unsentSteps, home),
+    today: summarizeActivity(isDenied ? 0 : steps, home),
+    month: summarizeActivity(storedMonthSteps + steps - storedDay.steps, home),
     thresholdsAwarded: storedDay.thresholdsAwarded,
-    hasUnsentSteps: unsentSteps > 0,
+    hasUnsentSteps: steps > sentSteps,
   };
 }
 

@@ -1,25 +1,23 @@
-import {MINUTE_MS} from '@michikusa/core/rules/calendar';
 import {useEffect, useRef} from 'react';
 import {refreshQueries} from '../../../runtime/queryClient';
+import {startSyncSchedule} from '../../../services/sync/schedule';
 import {useResumeEffect} from '../common/useResumeEffect';
 import {useRuntime} from '../common/useRuntime';
 import {useToday} from '../common/useToday';
-
-const SYNC_INTERVAL_MS = MINUTE_MS;
+import {useWeightCacheUpdates} from '../weight/useWeightCacheUpdates';
 
 export function useAutomaticSync(): void {
-  const {synchronizer, stepSource, queryClient} = useRuntime();
-  const {synchronize} = synchronizer;
+  const runtime = useRuntime();
+  const {synchronizer, queryClient} = runtime;
   const today = useToday();
   const previousDate = useRef(today);
 
-  useResumeEffect(synchronize);
-  useEffect(() => stepSource.subscribe(synchronize), [stepSource, synchronize]);
-
-  useEffect(() => {
-    const timer = setInterval(synchronize, SYNC_INTERVAL_MS);
-    return () => clearInterval(timer);
-  }, [synchronize]);
+  useWeightCacheUpdates();
+  useEffect(
+    () => startSyncSchedule(runtime, synchronizer),
+    [runtime, synchronizer],
+  );
+  useResumeEffect(synchronizer.synchronize);
 
   useEffect(() => {
     if (previousDate.current !== today) {

@@ -1,1 +1,0 @@
-export const WEIGHT_ERROR_STATUSES = {} as const;

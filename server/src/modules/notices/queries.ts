@@ -1,0 +1,83 @@
+import {getImageUrl} from '@michikusa/core/contract/images';
+import {
+  NOTICE_PAGE_SIZE,
+  type Notice,
+  type NoticeCursor,
+  type NoticePage,
+} from '@michikusa/core/contract/notices';
+import {sql, type NotNull} from 'kysely';
+import type {ServerContext} from '../../context';
+import {requireFound} from '../../http/requireFound';
+
+const EXCERPT_LENGTH = 120;
+
+export function selectPublishedNotices({db, clock}: ServerContext) {
+  return db.selectFrom('notices').where('publishAt', '<=', clock.now());
+}
+
+function buildReadCondition(walkerId: string) {
+  return sql<boolean>`exists (select from notice_reads where walker_id = ${walkerId} and notice_id = notices.id)`;
+}
+
+function selectNoticeFields(context: ServerContext, walkerId: string) {
+  return selectPublishedNotices(context)
+    .select(['id', 'title', 'imageId', 'publishAt'])
+    .select(buildReadCondition(walkerId).as('isRead'))
+    .$narrowType<{publishAt: NotNull}>();
+}
+
+function toNoticeFields<Row extends {imageId: string | null; publishAt: Date}>({
+  imageId,
+  publishAt,
+  ...fields
+}: Row) {
+  return {
+    ...fields,
+    imageUrl: getImageUrl(imageId),
+    publishedAt: publishAt.toISOString(),
+  };
+}
+
+export async function listNotices(
+  context: ServerContext,
+  walkerId: string,
+  {beforeTime, beforeId}: NoticeCursor,
+): Promise<NoticePage> {
+  const isBeforeCursor = beforeTime
+    ? sql<boolean>`(publish_at, id) < (${new Date(beforeTime)}, ${beforeId})`
+    : sql<boolean>`true`;
+  const rows = await selectNoticeFields(context, walkerId)
+    .select(sql<string>`left(body, ${EXCERPT_LENGTH})`.as('excerpt'))
+    .where(isBeforeCursor)
+    .orderBy('publishAt', 'desc')
+    .orderBy('id', 'desc')
+    .limit(NOTICE_PAGE_SIZE + 1)
+    .execute();
+  const {unreadCount} = await selectPublishedNotices(context)
+    .select(({fn}) => fn.countAll<number>().as('unreadCount'))
+    .where(({not}) => not(buildReadCondition(walkerId)))
+    .executeTakeFirstOrThrow();
+
+  const notices = rows.slice(0, NOTICE_PAGE_SIZE).map(row => ({
+    ...toNoticeFields(row),
+    excerpt: row.excerpt.replace(/\s+/g, ' '),
+  }));
+  const lastNotice = notices.at(-1);
+  const nextCursor =
+    lastNotice && rows.length > NOTICE_PAGE_SIZE
+      ? {beforeTime: lastNotice.publishedAt, beforeId: lastNotice.id}
+      : null;
+  return {notices, unreadCount, nextCursor};
+}
+
+export async function getNotice(
+  context: ServerContext,
+  walkerId: string,
+  noticeId: string,
+): Promise<Notice> {
+  const row = await selectNoticeFields(context, walkerId)
+    .select('body')
+    .where('id', '=', noticeId)
+    .executeTakeFirst();
+  return toNoticeFields(requireFound(row, `Notice ${noticeId}`));
+}

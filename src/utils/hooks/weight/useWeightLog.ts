@@ -1,0 +1,26 @@
+import {mergeWeightChanges} from '../../helpers/weightLog';
+import {useRuntime} from '../common/useRuntime';
+import {useScreenQuery} from '../common/useScreenQuery';
+import {useHome} from '../home/useHome';
+import {usePendingRecords} from '../sync/usePendingRecords';
+
+export const WEIGHT_QUERY_KEY = ['weight'];
+
+/** The stored entries with the phone's unsent edits applied, newest first. */
+export function useWeightLog() {
+  const {api} = useRuntime();
+  const query = useScreenQuery({
+    queryKey: WEIGHT_QUERY_KEY,
+    queryFn: () => api.weight.listWeightEntries(),
+  });
+  // Home's reply is cached from the first launch, so the height is known offline too.
+  const heightCm = useHome().data?.heightCm;
+  const changes = usePendingRecords().filter(
+    record => record.kind === 'weight',
+  );
+  return {
+    query,
+    heightCm,
+    entries: mergeWeightChanges(query.data?.entries ?? [], changes, heightCm),
+  };
+}
