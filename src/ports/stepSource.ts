@@ -27,6 +27,7 @@ export interface StepSource {
   /**
    * Sensed totals per Japanese day, both bounds inclusive. Days without data or
    * beyond the store's reach are omitted. A failed read rejects; it never yields 0.
+   * Earlier days are included when one of a platform's sources missed them in a previous read.
    */
   readDailyTotals(
     firstDate: IsoDate,

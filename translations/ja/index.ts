@@ -1,5 +1,6 @@
 import type {WalkerErrorCode} from '@michikusa/core/contract/errorCodes';
 import common from './common.json';
+import device from './device.json';
 import draws from './draws.json';
 import expiry from './expiry.json';
 import give from './give.json';
@@ -28,6 +29,7 @@ const errors: Record<WalkerErrorCode, string> = {
 
 export default {
   common,
+  device,
   draws,
   errors,
   expiry,
