@@ -1,9 +1,8 @@
-import AxeBuilder from '@axe-core/playwright';
 import {STAFF_SESSION_COOKIE} from '../../../server/src/modules/staff/sessions';
+import {findAccessibilityViolations} from './auditScreen';
 import {expect} from './browserTest';
 
 const DESKTOP_VIEWPORT = {width: 1366, height: 900};
-const WCAG_TAGS = ['wcag2a', 'wcag2aa', 'wcag21a', 'wcag21aa', 'wcag22aa'];
 
 /** Opens the back office at `path`, such as `/notices`, without signing in. */
 export async function visitBackoffice(page, server, path = '/') {
@@ -18,16 +17,14 @@ export async function openBackoffice(
   {role = 'administrator', path = '/', staff = undefined} = {},
 ) {
   const member = staff ?? (await server.createStaff(role));
-  await page
-    .context()
-    .addCookies([
-      {
-        name: STAFF_SESSION_COOKIE,
-        value: member.token,
-        domain: new URL(server.url).hostname,
-        path: '/v1/staff',
-      },
-    ]);
+  await page.context().addCookies([
+    {
+      name: STAFF_SESSION_COOKIE,
+      value: member.token,
+      domain: new URL(server.url).hostname,
+      path: '/v1/staff',
+    },
+  ]);
   await visitBackoffice(page, server, path);
   return member;
 }
@@ -54,12 +51,5 @@ export async function expectNoWcagViolations(page) {
       .getAnimations()
       .every(animation => !(animation instanceof CSSTransition)),
   );
-  const {violations} = await new AxeBuilder({page})
-    .withTags(WCAG_TAGS)
-    .analyze();
-  expect(
-    violations.flatMap(({id, nodes}) =>
-      nodes.map(node => `${id}: ${node.html}`),
-    ),
-  ).toEqual([]);
+  expect(await findAccessibilityViolations(page)).toEqual([]);
 }
