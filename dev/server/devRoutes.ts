@@ -1,5 +1,6 @@
 import {timestampSchema} from '@michikusa/core/contract/fields';
 import {defineRoutes} from '@michikusa/core/contract/route';
+import {getFiscalYearAt} from '@michikusa/core/rules/calendar';
 import type {FastifyInstance} from 'fastify';
 import {z} from 'zod';
 import type {ServerContext} from '../../server/src/context';
@@ -35,6 +36,14 @@ const devRoutes = defineRoutes({
   },
 });
 
+/** After a move back into a closed year, points can be earned and donated again. What expired stays expired. */
+async function reopenUnfinishedYears({db, clock}: DevContext): Promise<void> {
+  await db
+    .deleteFrom('closedFiscalYears')
+    .where('fiscalYear', '>=', getFiscalYearAt(clock.now()))
+    .execute();
+}
+
 export function registerDevRoutes(
   app: FastifyInstance,
   context: DevContext,
@@ -46,6 +55,7 @@ export function registerDevRoutes(
   addRoute(app, devRoutes.setClock, async ({body}) => {
     const previousTime = clock.now();
     await clock.setTime(new Date(body.now));
+    await reopenUnfinishedYears(context);
     await runDueJobs(context, previousTime);
     return {now: clock.now()};
   });

@@ -9,13 +9,15 @@ import {
 } from 'graphile-worker';
 import type {ServerContext} from '../context';
 import {JOBS} from '.';
+import type {JobDefinition} from './job';
 
-const JOB_CONCURRENCY = 2;
+// Expiry and the rankings start on the same tick; a third worker keeps short jobs from waiting for them.
+const JOB_CONCURRENCY = 3;
 const BACKFILL_PERIOD_MS = 30 * DAY_MS;
 
-function buildCronItems(): CronItem[] {
-  return JOBS.flatMap(({name, schedule}) =>
-    // The job key folds several missed ticks into one run.
+function buildCronItems(jobs: JobDefinition[]): CronItem[] {
+  return jobs.flatMap(({name, schedule}) =>
+    // The job key keeps at most one run waiting, however many ticks were missed.
     schedule
       ? [
           {
@@ -28,9 +30,9 @@ function buildCronItems(): CronItem[] {
   );
 }
 
-export function buildRunnerOptions(context: ServerContext) {
+export function buildRunnerOptions(context: ServerContext, jobs = JOBS) {
   const taskList: TaskList = Object.fromEntries(
-    JOBS.map(job => [job.name, payload => job.run(context, payload)]),
+    jobs.map(job => [job.name, payload => job.run(context, payload)]),
   );
   const logger = new Logger(
     () => (level, message) =>
@@ -39,10 +41,13 @@ export function buildRunnerOptions(context: ServerContext) {
   return {pgPool: context.pool, taskList, logger, noHandleSignals: true};
 }
 
-export function startJobRunner(context: ServerContext): Promise<Runner> {
+export function startJobRunner(
+  context: ServerContext,
+  jobs = JOBS,
+): Promise<Runner> {
   return run({
-    ...buildRunnerOptions(context),
+    ...buildRunnerOptions(context, jobs),
     concurrency: JOB_CONCURRENCY,
-    parsedCronItems: parseCronItems(buildCronItems()),
+    parsedCronItems: parseCronItems(buildCronItems(jobs)),
   });
 }

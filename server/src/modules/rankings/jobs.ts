@@ -1,3 +1,10 @@
 import type {JobDefinition} from '../../jobs/job';
+import {computeRankings} from './computeRankings';
 
-export const RANKING_JOBS: JobDefinition[] = [];
+export const computeRankingsJob: JobDefinition = {
+  name: 'compute_rankings',
+  schedule: '0 * * * *',
+  run: computeRankings,
+};
+
+export const RANKING_JOBS: JobDefinition[] = [computeRankingsJob];
