@@ -1,7 +1,5 @@
-import {
-  importRoutes,
-  MAX_RALLY_SPOTS,
-} from '@michikusa/core/contract/staff/imports';
+import {MAX_RALLY_SPOTS} from '@michikusa/core/contract/staff/events';
+import {importRoutes} from '@michikusa/core/contract/staff/imports';
 import {expect} from 'vitest';
 import {buildTextFile} from '../support/importFiles';
 import {

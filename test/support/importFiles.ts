@@ -2,7 +2,7 @@ import Encoding from 'encoding-japanese';
 import {strToU8, zipSync} from 'fflate';
 
 /** Metres in a thousandth of a degree of latitude. */
-export const MILLIDEGREE_M = 111.195;
+const MILLIDEGREE_M = 111.195;
 
 export function buildTextFile(...lines) {
   return Buffer.from(lines.join('\r\n'));

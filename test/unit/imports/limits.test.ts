@@ -4,7 +4,7 @@ import {extractArchive} from '../../../server/src/modules/imports/files/archive'
 import {MAX_TABLE_ROWS} from '../../../server/src/modules/imports/files/limits';
 import {
   assertJsonDepth,
-  assertXmlDepth,
+  assertXmlLimits,
 } from '../../../server/src/modules/imports/files/nesting';
 import {parseSchools} from '../../../server/src/modules/imports/schools/parseSchools';
 import {buildArchive, buildWorkbook} from '../../support/importFiles';
@@ -31,6 +31,11 @@ test.each([
     'import_file_too_complex',
   ],
   [
+    'a line of a million cells',
+    Buffer.alloc(1_000_001, ','),
+    'import_file_too_complex',
+  ],
+  [
     'too many rows',
     Buffer.from(`名称\n${'a\n'.repeat(MAX_TABLE_ROWS)}`),
     'import_too_many_rows',
@@ -44,6 +49,11 @@ test.each([
     'an over-compressed KMZ',
     buildArchive({'doc.kml': PADDING}),
     'import_file_overcompressed',
+  ],
+  [
+    'too many XML elements',
+    `<kml>${'<a/>'.repeat(400_000)}</kml>`,
+    'import_file_too_complex',
   ],
   [
     'deeply nested XML',
@@ -80,7 +90,7 @@ test('does not expand XML entities', async () => {
 
 test('does not count tags inside CDATA as nesting', () => {
   expect(() =>
-    assertXmlDepth(`<kml><![CDATA[${'<br>'.repeat(100)}]]></kml>`),
+    assertXmlLimits(`<kml><![CDATA[${'<br>'.repeat(100)}]]></kml>`),
   ).not.toThrow();
 });
 

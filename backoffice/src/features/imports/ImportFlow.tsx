@@ -1,3 +1,4 @@
+import {ApiError} from '@michikusa/core/contract/errors';
 import type {ImportResult} from '@michikusa/core/contract/staff/imports';
 import {Alert, Stack} from '@mui/material';
 import type {ReactNode} from 'react';
@@ -30,6 +31,10 @@ export function ImportFlow<
   const {file, previewQuery, saveMutation, selectFile, refreshPreview} =
     useImportFlow(requests);
   const {data: result, error: saveError} = saveMutation;
+  const previewError = previewQuery.error;
+  // Sending a refused file again cannot help, so its error has no retry button.
+  const isFileRefused =
+    previewError instanceof ApiError && previewError.code.startsWith('import_');
 
   return (
     <>
@@ -42,7 +47,8 @@ export function ImportFlow<
           <FilePicker kind={kind} fileName={file?.name} onSelect={selectFile} />
         </Stack>
       </SectionCard>
-      {file && (
+      {isFileRefused && <ErrorAlert error={previewError} />}
+      {file && !isFileRefused && (
         <QueryState query={previewQuery}>
           {preview => (
             <PreviewCard
@@ -61,7 +67,11 @@ export function ImportFlow<
               }
             >
               <ErrorAlert
-                error={saveError}
+                error={
+                  saveMutation.variables?.rows === preview.rows
+                    ? saveError
+                    : null
+                }
                 onRetry={
                   hasErrorCode(saveError, 'import_outdated')
                     ? refreshPreview

@@ -30,6 +30,14 @@ function SelectionCell({label, indexes, selection}: SelectionCellProps) {
     selection.indexes.has(index),
   ).length;
   const isChecked = selectedCount > 0 && selectedCount === indexes.length;
+  const isMixed = selectedCount > 0 && !isChecked;
+
+  // MUI sets only aria-checked, which must agree with the input's own state.
+  function syncMixedState(input: HTMLInputElement | null) {
+    if (input) {
+      input.indeterminate = isMixed;
+    }
+  }
 
   function toggleRows() {
     const otherIndexes = [...selection.indexes].filter(
@@ -44,9 +52,9 @@ function SelectionCell({label, indexes, selection}: SelectionCellProps) {
     <TableCell padding="checkbox">
       <Checkbox
         checked={isChecked}
-        indeterminate={selectedCount > 0 && !isChecked}
+        indeterminate={isMixed}
         onChange={toggleRows}
-        slotProps={{input: {'aria-label': label}}}
+        slotProps={{input: {'aria-label': label, ref: syncMixedState}}}
         sx={{'&&&': {p: 1.5}}}
       />
     </TableCell>
@@ -103,7 +111,7 @@ export function RecordTable<Value>({
           <TableCell
             component="th"
             scope="row"
-            sx={{width: '32%', fontWeight: 700}}
+            sx={{width: '28%', fontWeight: 700}}
           >
             {row.name}
           </TableCell>

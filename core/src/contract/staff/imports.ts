@@ -29,7 +29,6 @@ export const MAX_IMPORT_RECORDS: Record<ImportKind, number> = {
   spots: 3000,
   courses: 200,
 };
-export const MAX_RALLY_SPOTS = 500;
 export const MAX_LISTED_ROWS_PER_REASON = 500;
 export const MAX_IMPORTED_NAME_LENGTH = 100;
 export const MAX_IMPORTED_ADDRESS_LENGTH = 200;

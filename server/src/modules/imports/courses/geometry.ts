@@ -3,6 +3,7 @@ import {
   toRadians,
   type Coordinate,
 } from '@michikusa/core/rules/geo';
+import {calculateRouteLengthM} from '@michikusa/core/rules/routeLength';
 
 export type Polyline = Coordinate[];
 
@@ -29,10 +30,6 @@ export function listSegments(polylines: Polyline[]): Segment[] {
     }
   }
   return segments;
-}
-
-export function calculateLengthM(polylines: Polyline[]): number {
-  return listSegments(polylines).reduce((sum, {lengthM}) => sum + lengthM, 0);
 }
 
 export function interpolatePoint(
@@ -96,6 +93,6 @@ export function downsamplePolylines(
     return polylines;
   }
   const innerPointCount = maxPointCount - 2 * polylines.length;
-  const minSpacingM = calculateLengthM(polylines) / innerPointCount;
+  const minSpacingM = calculateRouteLengthM(polylines) / innerPointCount;
   return polylines.map(polyline => dropNearPoints(polyline, minSpacingM));
 }

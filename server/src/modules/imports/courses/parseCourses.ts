@@ -10,14 +10,10 @@ import {
   type ImportedCourse,
   type SkipReason,
 } from '@michikusa/core/contract/staff/imports';
+import {calculateRouteLengthM} from '@michikusa/core/rules/routeLength';
 import {cleanParagraph, truncateText} from '../files/text';
 import type {ParsedFile} from '../parsedFile';
-import {
-  calculateLengthM,
-  downsamplePolylines,
-  roundCoordinate,
-  type Polyline,
-} from './geometry';
+import {downsamplePolylines, roundCoordinate, type Polyline} from './geometry';
 import type {MapLine} from './mapContent';
 import {selectCourseName} from './names';
 import {proposeCheckpoints} from './proposeCheckpoints';
@@ -100,7 +96,7 @@ function buildCourse(
   maxPointCount: number,
 ): ImportedCourse | SkipReason {
   const sourcePolylines = joinConsecutiveLines(lines);
-  const lengthM = Math.round(calculateLengthM(sourcePolylines));
+  const lengthM = Math.round(calculateRouteLengthM(sourcePolylines));
   if (lengthM < 1 || lengthM > MAX_COURSE_LENGTH_M) {
     return 'invalidLength';
   }
@@ -156,7 +152,7 @@ export async function parseCourses(bytes: Uint8Array, options: CourseOptions) {
   return {
     ...parsed,
     totals: {
-      lengthM: Number(calculateLengthM(polylines).toFixed(1)),
+      lengthM: Number(calculateRouteLengthM(polylines).toFixed(1)),
       lineCount: polylines.length,
       pointCount: polylines.flat().length,
       pinCount,

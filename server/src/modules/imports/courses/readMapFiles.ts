@@ -4,7 +4,7 @@ import {DOMParser, type Document, type Element} from '@xmldom/xmldom';
 import type {GeoJSON} from 'geojson';
 import {extractArchive, isArchive} from '../files/archive';
 import {runFormatParser} from '../files/limits';
-import {assertJsonDepth, assertXmlDepth} from '../files/nesting';
+import {assertJsonDepth, assertXmlLimits} from '../files/nesting';
 import {decodeText} from '../files/text';
 import {
   extractMapContent,
@@ -70,7 +70,7 @@ function readGpx(document: Document, root: Element): MapFile {
 }
 
 function readXml(text: string): MapFile {
-  assertXmlDepth(text);
+  assertXmlLimits(text);
   // Recoverable errors, such as a bare & in a URL, are ignored. Fatal ones throw.
   const parser = new DOMParser({onError: () => undefined});
   const document = parser.parseFromString(text, 'text/xml');

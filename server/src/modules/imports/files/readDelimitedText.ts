@@ -6,6 +6,8 @@ import {decodeText} from './text';
 
 const DELIMITERS = [',', '\t', ';', '|'];
 const HEADER_SEARCH_LENGTH = 20_000;
+const MAX_LINE_LENGTH = 1_000_000;
+const OVERLONG_LINE = new RegExp(`^.{${MAX_LINE_LENGTH + 1}}`, 'm');
 
 export type HeaderScorer = (cells: string[]) => number;
 
@@ -26,6 +28,12 @@ export function readDelimitedText(
   scoreHeader: HeaderScorer,
 ): Sheet {
   const text = decodeText(bytes);
+  if (OVERLONG_LINE.test(text)) {
+    throw new ApiError(
+      'import_file_too_complex',
+      `A line exceeds the limit of ${MAX_LINE_LENGTH} characters`,
+    );
+  }
   const rows: SheetRow[] = [];
   let rowNumber = 0;
   Papa.parse<string[]>(text, {

@@ -4,7 +4,7 @@ import {assertFileSize} from '../files/limits';
 import type {ParseOptions, RecordByKind} from './protocol';
 import {runParser} from './runParser';
 
-export const MAX_CONCURRENT_PARSERS = 3;
+const MAX_CONCURRENT_PARSERS = 3;
 const RETRY_AFTER_SECONDS = 5;
 
 export function createUploadParser(settings: ServerSettings) {

@@ -1,6 +1,17 @@
+import {ApiError} from '@michikusa/core/contract/errors';
 import type {ImportedSchool} from '@michikusa/core/contract/staff/imports';
+import {mapViolation, UNIQUE_VIOLATION} from '../../../db/constraintErrors';
 import type {ImportTarget} from '../runImport';
 import {SCHOOL_RULES, type StoredSchool} from './schoolRules';
+
+const mapTakenCode = mapViolation(
+  UNIQUE_VIOLATION,
+  () =>
+    new ApiError(
+      'import_outdated',
+      'A school with the same code was created during the import',
+    ),
+);
 
 export const SCHOOL_TARGET: ImportTarget<ImportedSchool, StoredSchool> = {
   kind: 'schools',
@@ -37,6 +48,7 @@ export const SCHOOL_TARGET: ImportTarget<ImportedSchool, StoredSchool> = {
           version: eb('schools.version', '+', 1),
         })),
       )
-      .execute();
+      .execute()
+      .catch(mapTakenCode);
   },
 };

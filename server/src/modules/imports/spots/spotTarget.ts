@@ -1,8 +1,6 @@
 import {ApiError} from '@michikusa/core/contract/errors';
-import {
-  MAX_RALLY_SPOTS,
-  type ImportedSpot,
-} from '@michikusa/core/contract/staff/imports';
+import {MAX_RALLY_SPOTS} from '@michikusa/core/contract/staff/events';
+import type {ImportedSpot} from '@michikusa/core/contract/staff/imports';
 import {MIN_SPOT_POINTS} from '@michikusa/core/rules/awards';
 import {DEFAULT_RADIUS_M} from '@michikusa/core/rules/geo';
 import {sql} from 'kysely';
