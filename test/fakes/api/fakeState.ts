@@ -1,0 +1,16 @@
+import {FAKE_PROFILE, FAKE_REWARD, FAKE_SCHOOLS} from './fixtures';
+
+export function createFakeState() {
+  return {
+    profile: FAKE_PROFILE,
+    balance: 0,
+    tickets: 0,
+    stepsByDate: {},
+    /** Newest first. */
+    ledgerEntries: [],
+    schools: FAKE_SCHOOLS,
+    rewards: [FAKE_REWARD],
+    entriesByRewardId: {},
+    receiptsById: {},
+  };
+}

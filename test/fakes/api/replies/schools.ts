@@ -1,0 +1,3 @@
+export const schoolReplies = {
+  listSchools: ({schools}) => ({schools}),
+};

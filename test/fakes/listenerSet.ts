@@ -1,0 +1,11 @@
+export function createListenerSet() {
+  const listeners = new Set();
+  return {
+    subscribe(listener) {
+      listeners.add(listener);
+      return () => void listeners.delete(listener);
+    },
+    notifyListeners: (...values) =>
+      listeners.forEach(listener => listener(...values)),
+  };
+}
