@@ -20,7 +20,8 @@ export interface ImportTarget<Value, Stored extends Value> {
   /** The record that holds the imported ones, for the audit log. */
   parentId?: string;
   rules: ImportRules<Value, Stored>;
-  listStored: (db: Database) => Promise<Stored[]>;
+  /** Returns at least the stored records that can match `rows`. */
+  listStored: (db: Database, rows: SourceRow<Value>[]) => Promise<Stored[]>;
   /** Blocks other edits of the stored records until the transaction ends. */
   lockStored: (trx: Database) => Promise<unknown>;
   writeRecords: (trx: Database, writes: RecordWrite<Value>[]) => Promise<void>;
@@ -40,7 +41,8 @@ export async function previewImport<Value, Stored extends Value & {id: string}>(
   target: ImportTarget<Value, Stored>,
   file: FileSummary<Value>,
 ): Promise<ImportPreview<Value>> {
-  const plan = planImport(file.rows, await target.listStored(db), target.rules);
+  const storedRecords = await target.listStored(db, file.rows);
+  const plan = planImport(file.rows, storedRecords, target.rules);
   return {
     rows: plan,
     skippedRows: file.skippedRows,
@@ -62,7 +64,8 @@ export function saveImport<Value, Stored extends Value & {id: string}>(
       trx,
     );
     await target.lockStored(trx);
-    const plan = planImport(rows, await target.listStored(trx), target.rules);
+    const storedRecords = await target.listStored(trx, rows);
+    const plan = planImport(rows, storedRecords, target.rules);
     if (planHash !== undefined && planHash !== hashPlan(plan)) {
       throw new ApiError(
         'import_outdated',

@@ -1,6 +1,5 @@
 import type {ImportedCourse} from '@michikusa/core/contract/staff/imports';
 import {calculateDistanceM} from '@michikusa/core/rules/geo';
-import {normalizeSearchText} from '@michikusa/core/rules/typedText';
 import type {ImportRules} from '../planImport';
 
 /** A route that starts farther than this from a course of the same name is another course. */
@@ -39,10 +38,7 @@ export const COURSE_RULES: ImportRules<ImportedCourse, StoredCourse> = {
   matchRules: [
     {getKey: getNameAndRouteKey},
     {getKey: getRouteKey},
-    {
-      getKey: course => normalizeSearchText(course.name),
-      isMatch: startsNearRoute,
-    },
+    {getKey: course => course.name, isMatch: startsNearRoute},
   ],
   // Only the route is compared, so that a title or checkpoints that staff adjusted are kept.
   listChanges: (course, stored) =>

@@ -4,6 +4,7 @@ import {
 } from '@michikusa/core/contract/courseContent';
 import type {ImportedCourse} from '@michikusa/core/contract/staff/imports';
 import {MIN_COURSE_POINTS} from '@michikusa/core/rules/awards';
+import {sql} from 'kysely';
 import type {Database} from '../../../db/database';
 import type {ImportTarget} from '../runImport';
 import {COURSE_RULES, type StoredCourse} from './courseRules';
@@ -20,7 +21,12 @@ export const COURSE_TARGET: ImportTarget<ImportedCourse, StoredCourse> = {
   kind: 'courses',
   rules: COURSE_RULES,
 
-  async listStored(db) {
+  // Loading every route would block the event loop, and a match has the same title or the same first point.
+  async listStored(db, rows) {
+    const titles = rows.map(({record}) => record.name);
+    const firstPoints = rows.map(({record}) =>
+      JSON.stringify(record.polylines[0]?.[0]),
+    );
     const courses = await selectRealCourses(db)
       .select([
         'title as name',
@@ -30,6 +36,9 @@ export const COURSE_TARGET: ImportTarget<ImportedCourse, StoredCourse> = {
         'checkpoints',
         'publishAt',
       ])
+      .where(
+        sql<boolean>`(title = any(${titles}::text[]) or polylines #> '{0,0}' = any(${firstPoints}::jsonb[]))`,
+      )
       .execute();
     return courses.map(course => ({
       ...course,
