@@ -20,6 +20,8 @@ async function registerAppFiles(app) {
     {config: {access: 'public'}, schema: {hide: true}},
     (request, reply) => {
       const filePath = request.params['*'];
+      // The server's policy is for its own pages; react-native-web needs inline styles.
+      reply.raw.removeHeader('content-security-policy');
       return reply.sendFile(
         filePath.includes('.') ? filePath : 'index.html',
         APP_BUILD_DIRECTORY,
