@@ -6,6 +6,11 @@ import transfer from './005_transfer';
 import walks from './006_walks';
 import groups from './007_groups';
 import staff from './008_staff';
+import helpDesk from './009_help_desk';
+import reports from './010_reports';
+import draws from './011_draws';
+import settlement from './012_settlement';
+import reconciliation from './013_reconciliation';
 
 /** SQL scripts, applied in name order. A released script is never edited; add another. */
 export const MIGRATION_SCRIPTS: Record<string, string> = {
@@ -17,4 +22,9 @@ export const MIGRATION_SCRIPTS: Record<string, string> = {
   '006_walks': walks,
   '007_groups': groups,
   '008_staff': staff,
+  '009_help_desk': helpDesk,
+  '010_reports': reports,
+  '011_draws': draws,
+  '012_settlement': settlement,
+  '013_reconciliation': reconciliation,
 };

@@ -1,0 +1,3 @@
+import type {JobDefinition} from '../../jobs/job';
+
+export const REPORT_JOBS: JobDefinition[] = [];
