@@ -44,6 +44,14 @@ describe('choosing a school', () => {
     expect(screen.queryByText('桜台小学校')).toBeNull();
   });
 
+  test('a ward is found by its English name', async () => {
+    const phone = await createSignedInPhone();
+    phone.deviceSystem.languageTag = 'en-US';
+    await phone.launchApp('donate');
+    await fillField('Find a school', 'kita');
+    expect(await screen.findByText('桜台小学校')).toBeOnTheScreen();
+  });
+
   test('a ward tab narrows the list', async () => {
     await launchSignedInApp('donate');
     await pressControl('tab', '北区');
@@ -143,7 +151,7 @@ describe('sending', () => {
     const {server} = await openConfirmation();
     server.state.balance = 50;
     await pressButton('寄付する');
-    await pressButton('戻って確認する');
+    await pressButton('入力に戻る');
     expect(
       await screen.findByText(/50以下で入力してください/),
     ).toBeOnTheScreen();

@@ -19,9 +19,11 @@ import {ListScreen} from '../../components/layout/ListScreen';
 import {TopTabs} from '../../components/TopTabs';
 import {useAppNavigation} from '../../navigation/useAppNavigation';
 import {refreshQueries} from '../../runtime/queryClient';
+import {getUnexpiredBalance} from '../../utils/helpers/balance';
 import {groupEntriesByDate} from '../../utils/helpers/ledgerDays';
 import {useDateFormat} from '../../utils/hooks/common/useDateFormat';
 import {useRuntime} from '../../utils/hooks/common/useRuntime';
+import {useToday} from '../../utils/hooks/common/useToday';
 import {useLedger} from '../../utils/hooks/points/useLedger';
 import {usePointSummary} from '../../utils/hooks/points/usePointSummary';
 import {LedgerRow} from './components/LedgerRow';
@@ -32,6 +34,7 @@ export function PointsScreen() {
   const {queryClient} = useRuntime();
   const {formatDate} = useDateFormat();
   const [filter, setFilter] = useState<LedgerFilter>('all');
+  const today = useToday();
   const summary = usePointSummary().data;
   const ledgerQuery = useLedger(filter);
   const {hasNextPage, isFetching, isFetchNextPageError, fetchNextPage} =
@@ -82,7 +85,9 @@ export function PointsScreen() {
           <ListRow
             icon={Coin}
             hue="violet"
-            title={t('common.pointCount', {count: summary.balance})}
+            title={t('common.pointCount', {
+              count: getUnexpiredBalance(summary, today),
+            })}
             subtitle={t('give.wallet.balance')}
           />
         )}

@@ -35,22 +35,26 @@ export function RequestConfirmationScreen({
       scrollRef={scrollRef}
       header={<InnerHeader title={t('give.request.title')} />}
       footer={
-        isRefused ? (
+        <>
+          {!isRefused && (
+            <PillButton
+              label={
+                error
+                  ? t('common.retry')
+                  : t(`give.request.${request.kind}.submit`)
+              }
+              isBusy={isSubmitting}
+              onPress={() => submitRequest(request)}
+            />
+          )}
+          {/* Last, so that a double tap on the form's button cannot land on the submit button. */}
           <PillButton
+            variant={isRefused ? 'filled' : 'tonal'}
             label={t('give.request.edit')}
+            isDisabled={isSubmitting}
             onPress={navigation.goBack}
           />
-        ) : (
-          <PillButton
-            label={
-              error
-                ? t('common.retry')
-                : t(`give.request.${request.kind}.submit`)
-            }
-            isBusy={isSubmitting}
-            onPress={() => submitRequest(request)}
-          />
-        )
+        </>
       }
     >
       <ErrorBanner error={error} />

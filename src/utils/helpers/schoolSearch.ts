@@ -2,10 +2,17 @@ import type {School} from '@michikusa/core/contract/schools';
 import {normalizeSearchText} from '@michikusa/core/rules/typedText';
 
 /** The schools whose name, reading or ward contains every word of `query`. */
-export function searchSchools(schools: School[], query: string): School[] {
+export function searchSchools(
+  schools: School[],
+  query: string,
+  getWardName = (ward: string) => ward,
+): School[] {
   const words = query.split(/\s+/).map(normalizeSearchText);
   return schools.filter(({name, nameKana, ward}) => {
-    const fields = [name, nameKana ?? '', ward ?? ''].map(normalizeSearchText);
+    const wardNames = ward ? [ward, getWardName(ward)] : [];
+    const fields = [name, nameKana ?? '', ...wardNames].map(
+      normalizeSearchText,
+    );
     return words.every(word => fields.some(field => field.includes(word)));
   });
 }

@@ -14,7 +14,7 @@ import {useRequestSubmission} from '../../../utils/hooks/donations/useRequestSub
 export function PendingRequestBanner() {
   const {t} = useTranslation();
   const request = usePendingRequest();
-  const {submitRequest, isSubmitting, error, clearError} =
+  const {submitRequest, isSubmitting, error, submittedRequestId, clearError} =
     useRequestSubmission();
 
   if (!request) {
@@ -53,7 +53,7 @@ export function PendingRequestBanner() {
       message={summary}
     >
       <AppText>{t('give.request.pendingExplanation')}</AppText>
-      <ErrorBanner error={error} />
+      {submittedRequestId === request.body.id && <ErrorBanner error={error} />}
       <PillButton
         label={t('give.request.resolve')}
         isBusy={isSubmitting}

@@ -41,7 +41,7 @@ export function SchoolPicker({title, onSelect, children}: SchoolPickerProps) {
   ].sort();
   const isSearching = searchText.trim() !== '';
   const listedSchools = isSearching
-    ? searchSchools(schools, searchText)
+    ? searchSchools(schools, searchText, getWardName)
     : schools.filter(
         school => selectedWard === ALL_WARDS || school.ward === selectedWard,
       );

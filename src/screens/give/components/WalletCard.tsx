@@ -10,6 +10,7 @@ import {PillButton} from '../../../components/buttons/PillButton';
 import {Card} from '../../../components/cards/Card';
 import {Figure} from '../../../components/Figure';
 import {useAppNavigation} from '../../../navigation/useAppNavigation';
+import {getUnexpiredBalance} from '../../../utils/helpers/balance';
 import {formatInteger} from '../../../utils/helpers/numbers';
 import {useDateFormat} from '../../../utils/hooks/common/useDateFormat';
 import {useToday} from '../../../utils/hooks/common/useToday';
@@ -19,8 +20,7 @@ export function WalletCard({summary}: {summary: PointSummary}) {
   const navigation = useAppNavigation();
   const {formatDate} = useDateFormat();
   const today = useToday();
-  const hasExpired = today > summary.expiresOn;
-  const balance = hasExpired ? 0 : summary.balance;
+  const balance = getUnexpiredBalance(summary, today);
 
   return (
     <Card

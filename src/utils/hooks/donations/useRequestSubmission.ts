@@ -64,6 +64,7 @@ export function useRequestSubmission() {
     submitRequest,
     isSubmitting,
     error: mutation.error,
+    submittedRequestId: mutation.variables?.body.id,
     clearError: mutation.reset,
   };
 }
