@@ -15,8 +15,8 @@ async function openSurvey(server, {api}, overrides = {}) {
   const {questionsHash} = await getSurvey();
   return {
     getSurvey,
-    submitAnswers: (answers = VALID_ANSWERS) =>
-      api.surveys.submitAnswers({params, body: {questionsHash, answers}}),
+    answerSurvey: (answers = VALID_ANSWERS) =>
+      api.surveys.answerSurvey({params, body: {questionsHash, answers}}),
   };
 }
 
@@ -28,8 +28,8 @@ test("answering posts 20 points under the survey's title", async ({
   server,
   walker,
 }) => {
-  const {submitAnswers} = await openSurvey(server, walker);
-  expect(await submitAnswers()).toEqual({pointsAwarded: 20, balance: 20});
+  const {answerSurvey} = await openSurvey(server, walker);
+  expect(await answerSurvey()).toEqual({pointsAwarded: 20, balance: 20});
   const {entries} = await walker.api.points.listLedgerEntries({query: {}});
   expect(entries).toMatchObject([
     {kind: 'survey', amount: 20, label: '歩く習慣について'},
@@ -37,8 +37,8 @@ test("answering posts 20 points under the survey's title", async ({
 });
 
 test('answers are stored in their normal form', async ({server, walker}) => {
-  const {getSurvey, submitAnswers} = await openSurvey(server, walker);
-  await submitAnswers([1, [2, 0], 5, '  ']);
+  const {getSurvey, answerSurvey} = await openSurvey(server, walker);
+  await answerSurvey([1, [2, 0], 5, '  ']);
   expect((await getSurvey()).answers).toEqual([1, [0, 2], 5, null]);
 });
 
@@ -46,8 +46,8 @@ test("one walker's answers are not shown to another", async ({
   server,
   walker,
 }) => {
-  const {getSurvey, submitAnswers} = await openSurvey(server, walker);
-  await submitAnswers();
+  const {getSurvey, answerSurvey} = await openSurvey(server, walker);
+  await answerSurvey();
   const {api} = await server.createWalker();
   const params = {id: (await getSurvey()).id};
   expect(await api.surveys.getSurvey({params})).toMatchObject({
@@ -60,19 +60,19 @@ test('a repeated request gets the same reply, even after closing', async ({
   server,
   walker,
 }) => {
-  const {submitAnswers} = await openSurvey(server, walker);
-  const receipt = await submitAnswers();
+  const {answerSurvey} = await openSurvey(server, walker);
+  const receipt = await answerSurvey();
   await updateSurveys(server, {closesAt: TEST_NOW});
-  expect(await submitAnswers()).toEqual(receipt);
+  expect(await answerSurvey()).toEqual(receipt);
 });
 
 test('of concurrent different answers, one is accepted', async ({
   server,
   walker,
 }) => {
-  const {submitAnswers} = await openSurvey(server, walker);
+  const {answerSurvey} = await openSurvey(server, walker);
   const outcomes = await countOutcomes(
-    startRequests(5, index => submitAnswers([0, null, index + 1, null])),
+    startRequests(5, index => answerSurvey([0, null, index + 1, null])),
   );
   expect(outcomes).toEqual({ok: 1, survey_already_answered: 4});
   expect((await walker.api.points.getSummary()).balance).toBe(20);
@@ -80,20 +80,20 @@ test('of concurrent different answers, one is accepted', async ({
 
 test('a survey that spans 1 April earns once', async ({server, walker}) => {
   server.clock.setTime('2027-03-31T12:00:00+09:00');
-  const {submitAnswers} = await openSurvey(server, walker, {
+  const {answerSurvey} = await openSurvey(server, walker, {
     closesAt: '2027-04-30T00:00:00+09:00',
   });
-  await submitAnswers();
+  await answerSurvey();
   server.clock.setTime('2027-04-01T12:00:00+09:00');
-  expect((await submitAnswers()).balance).toBe(0);
+  expect((await answerSurvey()).balance).toBe(0);
 });
 
 test('an invalid answer is refused with its question number', async ({
   server,
   walker,
 }) => {
-  const {getSurvey, submitAnswers} = await openSurvey(server, walker);
-  await expect(submitAnswers([0, null, null, null])).rejects.toMatchObject({
+  const {getSurvey, answerSurvey} = await openSurvey(server, walker);
+  await expect(answerSurvey([0, null, null, null])).rejects.toMatchObject({
     code: 'invalid_survey_answer',
     details: {questionNumber: 3},
   });
@@ -107,9 +107,9 @@ test.for([
 ])(
   'answers are refused with %s after a staff edit',
   async ([code, changes], {server, walker}) => {
-    const {submitAnswers} = await openSurvey(server, walker);
+    const {answerSurvey} = await openSurvey(server, walker);
     await updateSurveys(server, changes);
-    await expect(submitAnswers()).rejects.toMatchObject({code});
+    await expect(answerSurvey()).rejects.toMatchObject({code});
   },
 );
 
@@ -117,18 +117,18 @@ test('a changed title does not invalidate answers', async ({
   server,
   walker,
 }) => {
-  const {submitAnswers} = await openSurvey(server, walker);
+  const {answerSurvey} = await openSurvey(server, walker);
   await updateSurveys(server, {title: '新しい題名', version: 2});
-  expect((await submitAnswers()).pointsAwarded).toBe(20);
+  expect((await answerSurvey()).pointsAwarded).toBe(20);
 });
 
 test('answers wait for a lock on the survey, and are judged after it', async ({
   server,
   walker,
 }) => {
-  const {submitAnswers} = await openSurvey(server, walker);
+  const {answerSurvey} = await openSurvey(server, walker);
   const lock = await lockRows(server.databaseUrl, 'surveys');
-  const outcomes = countOutcomes([submitAnswers()]);
+  const outcomes = countOutcomes([answerSurvey()]);
   await lock.waitForBlockedQuery();
   server.clock.setTime('2026-10-31T17:00:00+09:00');
   await lock.release();
@@ -140,7 +140,7 @@ test('the list starts with open surveys, the first to close on top', async ({
   walker,
 }) => {
   const answered = await openSurvey(server, walker, {title: 'C'});
-  await answered.submitAnswers();
+  await answered.answerSurvey();
   await insertSurvey(server.db, {title: 'D', closesAt: TEST_NOW});
   await insertSurvey(server.db, {title: 'B', closesAt: '2026-12-01T00:00:00Z'});
   await insertSurvey(server.db, {title: 'A', closesAt: '2026-11-15T00:00:00Z'});

@@ -20,7 +20,6 @@ const errors: Record<WalkerErrorCode, string> = {
   ...draws.errors,
   ...give.errors,
   ...ranking.errors,
-  ...records.errors,
   ...settings.errors,
   ...signIn.errors,
   ...surveys.errors,

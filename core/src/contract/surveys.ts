@@ -52,7 +52,7 @@ export const surveyRoutes = defineRoutes({
     params: idParamsSchema,
     response: surveySchema,
   },
-  submitAnswers: {
+  answerSurvey: {
     method: 'POST',
     path: '/v1/surveys/:id/answers',
     summary:

@@ -3,7 +3,7 @@ import type {FastifyInstance} from 'fastify';
 import type {ServerContext} from '../../context';
 import {addRoute} from '../../http/router';
 import {getSurvey, listSurveys} from './queries';
-import {submitAnswers} from './submitAnswers';
+import {answerSurvey} from './answerSurvey';
 
 export function registerSurveyRoutes(
   app: FastifyInstance,
@@ -16,7 +16,7 @@ export function registerSurveyRoutes(
   addRoute(app, surveyRoutes.getSurvey, ({walkerId, params}) =>
     getSurvey(db, walkerId, params.id, clock.now()),
   );
-  addRoute(app, surveyRoutes.submitAnswers, ({walkerId, params, body}) =>
-    submitAnswers(context, walkerId, params.id, body),
+  addRoute(app, surveyRoutes.answerSurvey, ({walkerId, params, body}) =>
+    answerSurvey(context, walkerId, params.id, body),
   );
 }

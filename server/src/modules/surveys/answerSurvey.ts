@@ -46,7 +46,7 @@ function assertAcceptable(survey: Survey, submission: SurveySubmission): void {
   }
 }
 
-export function submitAnswers(
+export function answerSurvey(
   {db, clock}: Pick<ServerContext, 'db' | 'clock'>,
   walkerId: string,
   surveyId: string,

@@ -1,0 +1,26 @@
+import {insertIllustration} from '../../../dev/demo/images';
+import {BENCH_ILLUSTRATION} from '../../../dev/demo/noticeIllustrations';
+import {TEST_NOW} from '../../fakes/manualClock';
+import {insertNotice} from '../../support/noticeRecords';
+import {auditScreen} from '../support/auditScreen';
+import {expect, test} from '../support/browserTest';
+
+test('the notice screens pass the audit', async ({
+  phone,
+  page,
+  server,
+  walker,
+}) => {
+  await insertNotice(server.db);
+  await insertNotice(server.db, {
+    title: '川沿いの遊歩道にベンチを増やしました（北区・南区）',
+    imageId: await insertIllustration(server.context, BENCH_ILLUSTRATION),
+    publishAt: TEST_NOW,
+  });
+  await phone.launch({walker, path: 'notices'});
+  await expect(phone.getText('未読 2件')).toBeVisible();
+  await auditScreen(phone, 'notices');
+  await phone.pressButton(/ベンチ/);
+  await expect(page.getByRole('heading', {name: 'ベンチ'})).toBeVisible();
+  await auditScreen(phone, 'notice');
+});
