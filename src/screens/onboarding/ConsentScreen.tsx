@@ -1,22 +1,18 @@
-import DocumentText from 'iconsax-react-nativejs/dist/esm/DocumentText';
-import Lock from 'iconsax-react-nativejs/dist/esm/Lock';
 import ShieldTick from 'iconsax-react-nativejs/dist/esm/ShieldTick';
 import {useTranslation} from 'react-i18next';
 import {PillButton} from '../../components/buttons/PillButton';
 import {Card} from '../../components/cards/Card';
-import {ListRow} from '../../components/cards/ListRow';
 import {ErrorBanner} from '../../components/feedback/ErrorBanner';
 import {InnerHeader} from '../../components/layout/InnerHeader';
 import {PageIntro} from '../../components/layout/PageIntro';
 import {Screen} from '../../components/layout/Screen';
 import type {ScreenProps} from '../../navigation/rootParamList';
-import {useAppNavigation} from '../../navigation/useAppNavigation';
 import {useCity} from '../../utils/hooks/city/useCity';
 import {useProfileSave} from '../../utils/hooks/profile/useProfileSave';
+import {LegalLinks} from '../legal/LegalLinks';
 
 export function ConsentScreen({route}: ScreenProps<'Consent'>) {
   const {t} = useTranslation();
-  const navigation = useAppNavigation();
   const city = useCity().data;
   const profileSave = useProfileSave();
 
@@ -43,20 +39,7 @@ export function ConsentScreen({route}: ScreenProps<'Consent'>) {
         message={t('onboarding.consent.message')}
       />
       <Card>
-        <ListRow
-          icon={DocumentText}
-          hue="sky"
-          title={t('common.legal.terms')}
-          onPress={() => navigation.navigate('LegalText', {document: 'terms'})}
-        />
-        <ListRow
-          icon={Lock}
-          hue="violet"
-          title={t('common.legal.privacy')}
-          onPress={() =>
-            navigation.navigate('LegalText', {document: 'privacy'})
-          }
-        />
+        <LegalLinks />
       </Card>
       <ErrorBanner error={profileSave.error} />
     </Screen>

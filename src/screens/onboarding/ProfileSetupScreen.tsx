@@ -1,7 +1,7 @@
 import {useTranslation} from 'react-i18next';
-import {AppText} from '../../components/AppText';
 import {PillButton} from '../../components/buttons/PillButton';
 import {QueryView} from '../../components/feedback/QueryView';
+import {InvalidFieldsNote} from '../../components/form/InvalidFieldsNote';
 import {InnerHeader} from '../../components/layout/InnerHeader';
 import {Screen} from '../../components/layout/Screen';
 import {useAppNavigation} from '../../navigation/useAppNavigation';
@@ -16,15 +16,10 @@ export function ProfileSetupScreen() {
   const cityQuery = useCity();
   const signOut = useSignOut();
   const {control, handleSubmit, formState} = useProfileForm();
-  const hasErrors = Object.keys(formState.errors).length > 0;
 
   const footer = (
     <>
-      {hasErrors && (
-        <AppText variant="label" tone="red" className="text-center">
-          {t('common.checkFields')}
-        </AppText>
-      )}
+      <InvalidFieldsNote errors={formState.errors} />
       <PillButton
         label={t('common.next')}
         isDisabled={!cityQuery.data}

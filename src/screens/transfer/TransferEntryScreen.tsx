@@ -1,3 +1,61 @@
+import {zodResolver} from '@hookform/resolvers/zod';
+import {
+  TRANSFER_CODE_LENGTH,
+  transferRequestSchema,
+} from '@michikusa/core/contract/account';
+import Mobile from 'iconsax-react-nativejs/dist/esm/Mobile';
+import {useForm} from 'react-hook-form';
+import {useTranslation} from 'react-i18next';
+import {PillButton} from '../../components/buttons/PillButton';
+import {ErrorBanner} from '../../components/feedback/ErrorBanner';
+import {FormField} from '../../components/form/FormField';
+import {InnerHeader} from '../../components/layout/InnerHeader';
+import {PageIntro} from '../../components/layout/PageIntro';
+import {Screen} from '../../components/layout/Screen';
+import {useTransferRedemption} from '../../utils/hooks/account/useTransferRedemption';
+
 export function TransferEntryScreen() {
-  return null;
+  const {t} = useTranslation();
+  const redemption = useTransferRedemption();
+  const {control, handleSubmit} = useForm({
+    resolver: zodResolver(transferRequestSchema),
+    defaultValues: {code: ''},
+  });
+  const submitCode = handleSubmit(({code}) => redemption.mutate(code));
+
+  return (
+    <Screen
+      hue="lime"
+      header={<InnerHeader title={t('settings.transfer.title')} />}
+      footer={
+        <PillButton
+          label={t('settings.transfer.redeem')}
+          isBusy={redemption.isPending}
+          onPress={submitCode}
+        />
+      }
+    >
+      <PageIntro
+        icon={Mobile}
+        hue="lime"
+        title={t('settings.transfer.entryHeadline')}
+        message={t('settings.transfer.entryMessage')}
+      />
+      <FormField
+        control={control}
+        name="code"
+        label={t('settings.transfer.code')}
+        invalidMessage={t('settings.transfer.entryInvalid', {
+          length: TRANSFER_CODE_LENGTH,
+        })}
+        keyboardType="ascii-capable"
+        autoCapitalize="characters"
+        autoComplete="off"
+        autoCorrect={false}
+        enterKeyHint="go"
+        onSubmitEditing={() => submitCode()}
+      />
+      <ErrorBanner error={redemption.error} />
+    </Screen>
+  );
 }

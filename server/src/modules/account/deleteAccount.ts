@@ -7,6 +7,8 @@ import {sql} from 'kysely';
 import type {ServerContext} from '../../context';
 import {lockWalker} from '../../ledger/postings';
 import {hashSecret} from '../../security/secrets';
+import {leaveAllGroups} from '../groups/membership';
+import {endPastYearsOfWalker} from '../yearEnd/clearBalances';
 
 /** Foreign keys delete the walker's records, and unlink the donations and draw entries that must remain. */
 export async function deleteAccount(
@@ -32,6 +34,9 @@ export async function deleteAccount(
       )
       .execute();
 
+    // A standing donation that the expiry job has not reached yet still goes to its school.
+    await endPastYearsOfWalker(trx, walkerId, clock.now());
+    await leaveAllGroups(trx, walkerId);
     await trx.deleteFrom('walkers').where('id', '=', walkerId).execute();
   });
 }

@@ -1,0 +1,46 @@
+import type {City} from '@michikusa/core/contract/city';
+import {normalizeCode} from '@michikusa/core/rules/typedText';
+import Building from 'iconsax-react-nativejs/dist/esm/Building';
+import Call from 'iconsax-react-nativejs/dist/esm/Call';
+import Sms from 'iconsax-react-nativejs/dist/esm/Sms';
+import {useTranslation} from 'react-i18next';
+import {Card} from '../../../components/cards/Card';
+import {ListRow} from '../../../components/cards/ListRow';
+import {announceError} from '../../../components/feedback/toast';
+import {useRuntime} from '../../../utils/hooks/common/useRuntime';
+
+export function CityContactCard({contact}: {contact: City['contact']}) {
+  const {t} = useTranslation();
+  const {deviceSystem} = useRuntime();
+  const {department, hours, phone, email} = contact;
+  const openUrl = (url: string) =>
+    deviceSystem.openUrl(url).catch(announceError);
+  return (
+    <Card>
+      <ListRow
+        icon={Building}
+        hue="sky"
+        title={department}
+        subtitle={hours ?? undefined}
+      />
+      {phone !== null && (
+        <ListRow
+          icon={Call}
+          hue="green"
+          title={t('settings.help.call')}
+          subtitle={phone}
+          onPress={() => openUrl(`tel:${normalizeCode(phone)}`)}
+        />
+      )}
+      {email !== null && (
+        <ListRow
+          icon={Sms}
+          hue="violet"
+          title={t('settings.help.mail')}
+          subtitle={email}
+          onPress={() => openUrl(`mailto:${email}`)}
+        />
+      )}
+    </Card>
+  );
+}
