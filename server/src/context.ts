@@ -19,6 +19,8 @@ export interface ServerSettings {
   publicUrl: string;
   /** Directory of the built back office. Without it, /admin is not served. */
   backofficeDirectory?: string;
+  /** The bundle of the import parser. A server that runs from source, at the repository root, omits it. */
+  importParserPath?: string;
   /** Leaflet tile template for the back office's maps. */
   mapTileUrl?: string;
   mapTileAttribution?: string;

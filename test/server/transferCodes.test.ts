@@ -95,3 +95,12 @@ test('a code expires after seven days', async ({server, walker}) => {
   server.clock.advanceTime(7 * DAY_MS);
   await expect(redeemCode(server, code)).rejects.toMatchObject(INVALID_CODE);
 });
+
+test('signing in on another phone cancels the code', async ({
+  server,
+  walker,
+}) => {
+  const code = await issueCode(walker);
+  await server.signIn(walker.contact);
+  await expect(redeemCode(server, code)).rejects.toMatchObject(INVALID_CODE);
+});

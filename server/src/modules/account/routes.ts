@@ -8,7 +8,11 @@ import {
 import type {FastifyInstance} from 'fastify';
 import type {ServerContext} from '../../context';
 import {addRoute} from '../../http/router';
-import {consumeRateLimit, type RateLimit} from '../../security/rateLimit';
+import {
+  consumeRateLimit,
+  getClientAddress,
+  type RateLimit,
+} from '../../security/rateLimit';
 import {collectAccountData} from './collectAccountData';
 import {deleteAccount} from './deleteAccount';
 import {
@@ -55,7 +59,11 @@ export function registerAccountRoutes(
   });
 
   addRoute(app, accountRoutes.redeemTransferCode, async ({body, request}) => {
-    await consumeRateLimit(context, TRANSFERS_PER_ADDRESS, request.ip);
+    await consumeRateLimit(
+      context,
+      TRANSFERS_PER_ADDRESS,
+      getClientAddress(request),
+    );
     return redeemTransferCode(context, body.code);
   });
 

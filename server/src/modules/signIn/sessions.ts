@@ -82,6 +82,11 @@ export async function endActiveSession(
   now: Date,
 ): Promise<void> {
   await lockWalker(trx, walkerId);
+  // A code issued on a lost phone must not take the account back after it is recovered.
+  await trx
+    .deleteFrom('transferCodes')
+    .where('walkerId', '=', walkerId)
+    .execute();
   await trx
     .updateTable('sessions')
     .set({

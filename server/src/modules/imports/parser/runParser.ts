@@ -4,13 +4,6 @@ import type {ServerSettings} from '../../../context';
 import type {FileSummary} from '../parsedFile';
 import type {ParseReply, ParseRequest} from './protocol';
 
-declare module '../../../context' {
-  interface ServerSettings {
-    /** The bundle of `parser/importParser.ts`. A server that runs from source, at the repository root, omits it. */
-    importParserPath?: string;
-  }
-}
-
 const PARSER_SOURCE_PATH = 'server/src/modules/imports/parser/importParser.ts';
 const PARSER_TIMEOUT_MS = 60_000;
 const PARSER_HEAP_MB = 1024;
