@@ -1,6 +1,7 @@
 import type {ServerContext} from '../context';
 import type {ROUTE_REGISTRARS} from '../modules';
 import {registerAuditLogRoutes} from '../modules/auditLog/routes';
+import {registerStaffDrawRoutes} from '../modules/draws/staffRoutes';
 import {registerHelpDeskRoutes} from '../modules/helpDesk/routes';
 import {registerImportRoutes} from '../modules/imports/routes';
 import {registerPublishingRoutes} from '../modules/publishing/routes';
@@ -19,6 +20,7 @@ const STAFF_DATABASE_REGISTRARS: RouteRegistrar[] = [
   registerReconciliationRoutes,
   registerReportRoutes,
   registerSettlementRoutes,
+  registerStaffDrawRoutes,
 ];
 
 export function getRegistrarContext(

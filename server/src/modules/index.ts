@@ -8,6 +8,7 @@ import {registerCitySettingsRoutes} from './citySettings/routes';
 import {registerCourseRoutes} from './courses/routes';
 import {registerDonationRoutes} from './donations/routes';
 import {registerDrawRoutes} from './draws/routes';
+import {registerStaffDrawRoutes} from './draws/staffRoutes';
 import {registerEventRoutes} from './events/routes';
 import {registerGroupRoutes} from './groups/routes';
 import {registerHelpDeskRoutes} from './helpDesk/routes';
@@ -67,6 +68,7 @@ export const ROUTE_REGISTRARS: RouteRegistrar[] = [
   registerSchoolRoutes,
   registerSettlementRoutes,
   registerSignInRoutes,
+  registerStaffDrawRoutes,
   registerStaffRoutes,
   registerStepHistoryRoutes,
   registerStepRoutes,

@@ -1,1 +1,6 @@
-export const DRAWS_ERROR_STATUSES = {} as const;
+export const DRAWS_ERROR_STATUSES = {
+  entries_still_open: 409,
+  claim_period_ended: 409,
+  address_locked: 409,
+  prize_not_claimed: 409,
+} as const;

@@ -1,4 +1,5 @@
 import type {Database} from '../../db/database';
+import {DELIVERY_COLUMNS, selectPrizes} from '../draws/prizeQueries';
 import {getAccount} from '../profile/queries';
 
 function buildSectionQueries(db: Database, walkerId: string) {
@@ -35,9 +36,29 @@ function buildSectionQueries(db: Database, walkerId: string) {
     drawEntries: db
       .selectFrom('rewardEntrants')
       .innerJoin('rewards', 'rewards.id', 'rewardId')
-      .select(['title', 'drawAt', 'entryNumber', 'tickets', 'result'])
+      .select([
+        'title',
+        'drawAt',
+        'entryNumber',
+        'tickets',
+        'result',
+        'drawPosition',
+      ])
       .where('walkerId', '=', walkerId)
       .orderBy('drawAt'),
+    prizes: selectPrizes(db)
+      .select([
+        'title',
+        'status',
+        'offeredAt',
+        'lastClaimDate',
+        'claimedAt',
+        'dispatchedAt',
+        'trackingNumber',
+        ...DELIVERY_COLUMNS,
+      ])
+      .where('entrant.walkerId', '=', walkerId)
+      .orderBy('offeredAt'),
     courseRuns: db
       .selectFrom('courseRuns')
       .innerJoin('courses', 'courses.id', 'courseId')

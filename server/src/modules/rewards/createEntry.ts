@@ -16,7 +16,23 @@ import {requireFound} from '../../http/requireFound';
 import {getPointSummary} from '../../ledger/balances';
 import {lockWalker} from '../../ledger/postings';
 import {getProfile} from '../profile/queries';
-import {getRewardStatus} from './status';
+import {selectPublishedReward} from './queries';
+import {getRewardStatus, type RewardTimes} from './status';
+
+function requireOpen(
+  row: RewardTimes | undefined,
+  rewardId: string,
+  now: Date,
+): RewardTimes {
+  const reward = requireFound(row, `Reward ${rewardId}`);
+  if (getRewardStatus(reward, now) !== 'open') {
+    throw new ApiError(
+      'reward_closed',
+      `Reward ${rewardId} no longer takes entries`,
+    );
+  }
+  return reward;
+}
 
 function assertEligible(
   eligibility: DrawEligibility,
@@ -94,22 +110,13 @@ export function createEntry(
       };
     }
 
+    const rewardQuery = selectPublishedReward(trx, rewardId, clock.now());
+    // Checked before locking too, so that a late entry does not wait for a running draw.
+    requireOpen(await rewardQuery.executeTakeFirst(), rewardId, clock.now());
     // A draw and a cancellation take the same lock, so no entry lands after either.
-    const row = await trx
-      .selectFrom('rewards')
-      .select(['drawAt', 'drawnAt', 'cancelledAt'])
-      .where('id', '=', rewardId)
-      .where('publishAt', '<=', clock.now())
-      .forNoKeyUpdate()
-      .executeTakeFirst();
-    const reward = requireFound(row, `Reward ${rewardId}`);
+    const row = await rewardQuery.forNoKeyUpdate().executeTakeFirst();
     const now = clock.now();
-    if (getRewardStatus(reward, now) !== 'open') {
-      throw new ApiError(
-        'reward_closed',
-        `Reward ${rewardId} no longer takes entries`,
-      );
-    }
+    const reward = requireOpen(row, rewardId, now);
     assertEligible(
       getDrawEligibility(await getProfile(trx, walkerId), reward.drawAt),
       request.isAgeConfirmed,

@@ -11,7 +11,15 @@ import {getRewardStatus} from './status';
 
 const CLOSED_REWARD_LISTING_MS = 60 * DAY_MS;
 
-function selectPublishedRewards(db: Database, walkerId: string, now: Date) {
+export function selectPublishedReward(db: Database, id: string, now: Date) {
+  return db
+    .selectFrom('rewards')
+    .selectAll()
+    .where('id', '=', id)
+    .where('publishAt', '<=', now);
+}
+
+function selectRewardsWithEntry(db: Database, walkerId: string, now: Date) {
   return db
     .selectFrom('rewards')
     .selectAll()
@@ -27,7 +35,7 @@ function selectPublishedRewards(db: Database, walkerId: string, now: Date) {
     .where('publishAt', '<=', now);
 }
 
-type RewardQuery = ReturnType<typeof selectPublishedRewards>;
+type RewardQuery = ReturnType<typeof selectRewardsWithEntry>;
 
 async function loadRewards(
   db: Database,
@@ -37,7 +45,7 @@ async function loadRewards(
 ): Promise<Reward[]> {
   const profile = await getProfile(db, walkerId);
   const rows = await refineQuery(
-    selectPublishedRewards(db, walkerId, now),
+    selectRewardsWithEntry(db, walkerId, now),
   ).execute();
   return rows.map(row => ({
     id: row.id,
