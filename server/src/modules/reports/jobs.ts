@@ -1,3 +1,15 @@
 import type {JobDefinition} from '../../jobs/job';
+import {HELP_DESK_JOBS} from '../helpDesk/jobs';
+import {computeReports} from './figures/computeReports';
 
-export const REPORT_JOBS: JobDefinition[] = [];
+export const computeReportsJob: JobDefinition = {
+  name: 'compute_reports',
+  // 05:10 in Japan.
+  schedule: '10 20 * * *',
+  run: computeReports,
+};
+
+export const REPORT_JOBS: JobDefinition[] = [
+  computeReportsJob,
+  ...HELP_DESK_JOBS,
+];

@@ -1,0 +1,40 @@
+import type {ReviewEvidence} from '@michikusa/core/contract/staff/moderation';
+import type {IsoDate} from '@michikusa/core/rules/calendar';
+import {sql} from 'kysely';
+import type {Database} from '../../../db/database';
+
+/** Deleting an account waits for at most one batch. */
+const FINDING_BATCH_SIZE = 500;
+
+export interface Finding {
+  walkerId: string;
+  /** The date of the newest evidence. */
+  date: IsoDate;
+  evidence: ReviewEvidence;
+  relatedWalkerId?: string;
+}
+
+/** `findings` holds at most one per walker and kind. Accounts deleted since the scan are skipped. */
+export async function saveFindings(
+  db: Database,
+  findings: Finding[],
+): Promise<void> {
+  for (let offset = 0; offset < findings.length; offset += FINDING_BATCH_SIZE) {
+    const batch = findings.slice(offset, offset + FINDING_BATCH_SIZE);
+    await sql`
+      insert into review_flags as flag (walker_id, kind, date, evidence, related_walker_id)
+      select
+        "walkerId", (evidence ->> 'kind')::review_kind, date, evidence,
+        (select id from walkers where id = "relatedWalkerId" for key share)
+      from json_to_recordset(${JSON.stringify(batch)})
+        as finding ("walkerId" uuid, date date, evidence jsonb, "relatedWalkerId" uuid)
+      where exists (select from walkers where id = "walkerId" for key share)
+      on conflict (walker_id, kind) do update set
+        date = excluded.date,
+        evidence = excluded.evidence,
+        related_walker_id = excluded.related_walker_id,
+        reviewed_by = case when excluded.date = flag.date then flag.reviewed_by end,
+        reviewed_at = case when excluded.date = flag.date then flag.reviewed_at end
+      where excluded.date >= flag.date`.execute(db);
+  }
+}

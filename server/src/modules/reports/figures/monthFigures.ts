@@ -1,0 +1,90 @@
+import {LEDGER_KINDS_BY_FILTER} from '@michikusa/core/contract/points';
+import {
+  getDayStart,
+  getMonthFirstDate,
+  type IsoDate,
+} from '@michikusa/core/rules/calendar';
+import {IMPLAUSIBLE_DAILY_STEPS} from '@michikusa/core/rules/review';
+import type {Cell} from '@michikusa/core/rules/suppression';
+import {sql} from 'kysely';
+import type {Database} from '../../../db/database';
+import {buildJapanDateSql} from '../../../db/japanDate';
+
+/** `personCount` counts the walkers who have a day with steps. */
+export interface Activity extends Cell {
+  registeredCount: number;
+  steps: number;
+  dayCount: number;
+}
+
+/** Exactly one of the three keys is set. */
+export interface ActivityGroup extends Activity {
+  birthYear: number | null;
+  areaId: string | null;
+  signUpMonth: IsoDate | null;
+}
+
+export interface PointTotal extends Cell {
+  points: number;
+}
+
+export interface MonthFigures {
+  activityGroups: ActivityGroup[];
+  earned: PointTotal;
+}
+
+/** Leaves out implausible days, and the days before sign-up that a first sync brings along. */
+async function listActivityGroups(
+  db: Database,
+  month: IsoDate,
+  today: IsoDate,
+): Promise<ActivityGroup[]> {
+  const nextMonth = getMonthFirstDate(month, 1);
+  const {rows} = await sql<ActivityGroup>`
+    with members as (
+      select walker_id, birth_year, area_id, ${buildJapanDateSql('createdAt')} as sign_up_date
+      from walkers join profiles on walker_id = walkers.id
+      where created_at < ${getDayStart(nextMonth)}
+    ),
+    totals as (
+      select walker_id, sum(steps) as steps, count(*) as day_count
+      from daily_steps join members using (walker_id)
+      where date >= ${month} and date < ${nextMonth} and date < ${today} and date >= sign_up_date
+        and steps > 0 and steps < ${IMPLAUSIBLE_DAILY_STEPS}
+      group by walker_id
+    )
+    select
+      birth_year, area_id, date_trunc('month', sign_up_date::timestamp)::date as sign_up_month,
+      count(*) as registered_count, count(steps) as person_count,
+      coalesce(sum(steps), 0) as steps, coalesce(sum(day_count), 0) as day_count
+    from members left join totals using (walker_id)
+    group by grouping sets (birth_year, area_id, sign_up_month)
+    order by sign_up_month`.execute(db);
+  return rows;
+}
+
+/** The net amount of the ledger entries written from `periodStart` on, and the walkers who have them. */
+export function selectLedgerTotal(db: Database, periodStart: Date) {
+  return db
+    .selectFrom('ledgerEntries')
+    .select(eb => [
+      sql<number>`coalesce(sum(amount), 0)`.as('points'),
+      eb.fn.count<number>('walkerId').distinct().as('personCount'),
+    ])
+    .where('createdAt', '>=', periodStart);
+}
+
+/** Points count in the month of their posting, so a late sync cannot change a past month. */
+export async function computeMonthFigures(
+  db: Database,
+  month: IsoDate,
+  today: IsoDate,
+): Promise<MonthFigures> {
+  return {
+    activityGroups: await listActivityGroups(db, month, today),
+    earned: await selectLedgerTotal(db, getDayStart(month))
+      .where('createdAt', '<', getDayStart(getMonthFirstDate(month, 1)))
+      .where('kind', 'in', LEDGER_KINDS_BY_FILTER.earned)
+      .executeTakeFirstOrThrow(),
+  };
+}
