@@ -24,7 +24,7 @@ test("an old month opens its weeks, its days and a day's details", async ({
   phone,
   page,
 }) => {
-  await phone.openTab('月ごと');
+  await phone.openTab('月別');
   await phone.pressButton('前の期間');
   await phone.pressButton(/2026年4月/);
   await phone.pressButton(/3月30日〜4月5日/);

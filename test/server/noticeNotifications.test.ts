@@ -2,6 +2,7 @@ import {QueryClient} from '@tanstack/react-query';
 import {expect, vi} from 'vitest';
 import {notifyNewNotices} from '../../src/services/noticeNotifications';
 import {TEST_NOW} from '../fakes/manualClock';
+import {createRecordingNotifier} from '../fakes/recordingNotifier';
 import {startRequests} from '../support/concurrency';
 import {insertNotice} from '../support/noticeRecords';
 import {test} from '../support/serverTest';
@@ -11,7 +12,7 @@ import {startSyncPhone} from '../support/syncPhone';
 async function startRuntime({api, id}, storage = undefined) {
   const runtime = {
     ...(await startSyncPhone({api, walkerId: id, storage})),
-    notifier: {show: vi.fn()},
+    notifier: createRecordingNotifier(),
     queryClient: new QueryClient(),
   };
   await notifyNewNotices(runtime);
@@ -25,7 +26,7 @@ test('notices older than the first check cause no notification', async ({
   await insertNotice(server.db);
   const runtime = await startRuntime(walker);
   await notifyNewNotices(runtime);
-  expect(runtime.notifier.show).not.toHaveBeenCalled();
+  expect(runtime.notifier.shownNotifications).toEqual([]);
 });
 
 test('concurrent checks show a new notice once, with its link', async ({
@@ -35,8 +36,8 @@ test('concurrent checks show a new notice once, with its link', async ({
   const runtime = await startRuntime(walker);
   const {id} = await insertNotice(server.db, {title: '題名', body: '本文'});
   await Promise.all(startRequests(3, () => notifyNewNotices(runtime)));
-  expect(runtime.notifier.show.mock.calls).toEqual([
-    ['題名', '本文', `notices/${id}`],
+  expect(runtime.notifier.shownNotifications).toEqual([
+    {title: '題名', body: '本文', linkPath: `notices/${id}`},
   ]);
 });
 
@@ -45,7 +46,7 @@ test('a restart repeats no notification', async ({server, walker}) => {
   await insertNotice(server.db);
   await notifyNewNotices(runtime);
   const restarted = await startRuntime(walker, runtime.storage);
-  expect(restarted.notifier.show).not.toHaveBeenCalled();
+  expect(restarted.notifier.shownNotifications).toEqual([]);
 });
 
 test('a notice that was already read causes no notification', async ({
@@ -56,7 +57,7 @@ test('a notice that was already read causes no notification', async ({
   const {id} = await insertNotice(server.db);
   await walker.api.notices.markNoticeRead({params: {id}});
   await notifyNewNotices(runtime);
-  expect(runtime.notifier.show).not.toHaveBeenCalled();
+  expect(runtime.notifier.shownNotifications).toEqual([]);
 });
 
 test('an old notice that moves up to the first page causes no notification', async ({
@@ -70,7 +71,7 @@ test('an old notice that moves up to the first page causes no notification', asy
   const runtime = await startRuntime(walker);
   await server.db.deleteFrom('notices').where('id', '=', id).execute();
   await notifyNewNotices(runtime);
-  expect(runtime.notifier.show).not.toHaveBeenCalled();
+  expect(runtime.notifier.shownNotifications).toEqual([]);
 });
 
 test('a failed check leaves the notice for the next one', async ({
@@ -84,5 +85,5 @@ test('a failed check leaves the notice for the next one', async ({
   );
   await notifyNewNotices(runtime);
   await notifyNewNotices(runtime);
-  expect(runtime.notifier.show).toHaveBeenCalledOnce();
+  expect(runtime.notifier.shownNotifications).toHaveLength(1);
 });

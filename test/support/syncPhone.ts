@@ -7,33 +7,22 @@ import {
 import {createSynchronizer} from '../../src/services/sync/synchronizer';
 import {loadAppStores} from '../../src/store/appStores';
 import {createManualClock} from '../fakes/manualClock';
-
-export function createMapStorage(initialItems = {}) {
-  const items = new Map(Object.entries(initialItems));
-  return {
-    getItem: async key => items.get(key) ?? null,
-    setItem: async (key, value) => void items.set(key, value),
-    removeItem: async key => void items.delete(key),
-  };
-}
+import {createFakeStepSource} from '../fakes/ports/sensors';
+import {createFakeStorage} from '../fakes/ports/storage';
 
 /** The phone's queue and synchronizer without the app. Passing an earlier phone's `storage` restarts it. */
 export async function startSyncPhone({
   api,
   walkerId = 'walker-a',
-  storage = createMapStorage(),
+  storage = createFakeStorage(),
   stepsByDate = {},
 }) {
   const clock = createManualClock();
   const stores = await loadAppStores(storage);
-  const stepSource = {
-    getAccess: async () => 'granted',
-    subscribe: () => () => undefined,
-    readDailyTotals: async (firstDate, lastDate) =>
-      Object.entries(stepsByDate)
-        .filter(([date]) => date >= firstDate && date <= lastDate)
-        .map(([date, steps]) => ({date, steps, source: 'healthKit'})),
-  };
+  const stepSource = createFakeStepSource();
+  for (const [date, steps] of Object.entries(stepsByDate)) {
+    stepSource.setSteps(date, steps);
+  }
   const drainResults = [];
   const synchronizer = createSynchronizer(
     {api, clock, stepSource, stores},
@@ -52,7 +41,6 @@ export async function startSyncPhone({
     storage,
     stores,
     stepSource,
-    stepsByDate,
     drainResults,
     signIn,
     listPending: () => listPendingRecords(getRecords(), getWalkerId()),

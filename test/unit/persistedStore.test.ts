@@ -4,7 +4,7 @@ import {z} from 'zod';
 import {loadAppStores, resetAccountStores} from '../../src/store/appStores';
 import {loadPersistedStore} from '../../src/store/persistedStore';
 import {STORAGE_REGISTRY} from '../../src/store/storageRegistry';
-import {createMapStorage} from '../support/syncPhone';
+import {createFakeStorage} from '../fakes/ports/storage';
 
 const DEFAULT_STATE = {distanceM: 0, label: ''};
 const DEFINITION = {
@@ -18,7 +18,8 @@ const DEFINITION = {
 };
 
 async function loadText(text) {
-  const storage = createMapStorage({walk: text});
+  const storage = createFakeStorage();
+  await storage.setItem('walk', text);
   return (await loadPersistedStore(storage, DEFINITION)).getState();
 }
 
@@ -27,7 +28,7 @@ function loadVersion(version, state) {
 }
 
 test('state is written with the current version', async () => {
-  const storage = createMapStorage();
+  const storage = createFakeStorage();
   const store = await loadPersistedStore(storage, DEFINITION);
   await store.saveState({label: 'river'});
   expect(JSON.parse(await storage.getItem('walk'))).toEqual({
@@ -80,7 +81,7 @@ test('unreadable storage rejects, so that defaults cannot overwrite it', async (
 });
 
 test('a failed write rejects and does not block the next one', async () => {
-  const storage = createMapStorage();
+  const storage = createFakeStorage();
   vi.spyOn(storage, 'setItem').mockRejectedValueOnce(new Error('Disk full'));
   const store = await loadPersistedStore(storage, DEFINITION);
   await expect(store.saveState({label: 'river'})).rejects.toThrow('Disk full');
@@ -94,7 +95,7 @@ test('a failed write rejects and does not block the next one', async () => {
 test('the last state is stored whatever order writes complete in', async () => {
   await fc.assert(
     fc.asyncProperty(fc.scheduler(), async scheduler => {
-      const storage = createMapStorage();
+      const storage = createFakeStorage();
       const setItem = async (key, value) => {
         await scheduler.schedule(Promise.resolve());
         await storage.setItem(key, value);
@@ -113,7 +114,7 @@ test('the last state is stored whatever order writes complete in', async () => {
 });
 
 test('signing out wipes drafts and known notices from storage', async () => {
-  const storage = createMapStorage();
+  const storage = createFakeStorage();
   const stores = await loadAppStores(storage);
   await stores.surveyDrafts.saveState({
     drafts: [{surveyId: 'survey', questionsHash: 'hash', answers: [0]}],

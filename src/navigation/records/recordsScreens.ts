@@ -8,7 +8,7 @@ export type RecordsParamList = {
   StepHistory: undefined;
   Weight: undefined;
   /** With `date`, edits that entry; without it, adds one. */
-  WeightEntry: {date?: string};
+  WeightEntry: {date: string} | undefined;
   SyncStatus: undefined;
 };
 

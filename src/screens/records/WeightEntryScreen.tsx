@@ -64,7 +64,7 @@ export function WeightEntryScreen({route}: ScreenProps<'WeightEntry'>) {
   const weightChange = useWeightChange();
   const [isConfirmingDeletion, setIsConfirmingDeletion] = useState(false);
 
-  const editedDate = route.params.date;
+  const editedDate = route.params?.date;
   const findWeightText = (date: string | undefined) =>
     entries.find(entry => entry.date === date)?.weightKg.toFixed(1);
   const {control, formState, handleSubmit, setValue, watch} = useForm({

@@ -85,7 +85,7 @@ export function WeightScreen() {
         <PillButton
           icon={Add}
           label={t('records.weight.add')}
-          onPress={() => navigation.navigate('WeightEntry', {})}
+          onPress={() => navigation.navigate('WeightEntry')}
         />
       }
     >

@@ -14,11 +14,15 @@ type QueueStore = AppStores['syncQueue'];
 export type WeightChange = Pick<QueuedWeight, 'date' | 'weightKg'>;
 export type RefusedRecord = QueuedRecord & {refusal: Refusal};
 
-/** Had `queued` been sent in time, the server would have kept it over a lower total. */
-function isHigherPendingTotal(queued: QueuedSteps, steps: number): boolean {
-  return (
-    !queued.refusal && queued.steps > steps && queued.steps <= MAX_DAILY_STEPS
-  );
+function shouldKeepQueuedTotal(
+  queued: QueuedSteps,
+  readSteps: number,
+): boolean {
+  if (queued.refusal) {
+    return queued.refusal === 'tooManySteps' && readSteps >= queued.steps;
+  }
+  // Had `queued` been sent in time, the server would have kept it over a lower total.
+  return queued.steps > readSteps && queued.steps <= MAX_DAILY_STEPS;
 }
 
 /** Queues the totals and advances the account's cursor in one write. */
@@ -39,7 +43,7 @@ export async function enqueueStepTotals(
 
   const readRecords = totals.map((total): QueuedSteps => {
     const queued = queuedByDate.get(total.date);
-    if (queued && isHigherPendingTotal(queued, total.steps)) {
+    if (queued && shouldKeepQueuedTotal(queued, total.steps)) {
       return queued;
     }
     const isDismissed = queued?.isDismissed;

@@ -29,9 +29,9 @@ test('step history and its sheets pass the audit', async ({
   await auditScreen(phone, 'steps-day-sheet');
   await phone.pressButton('閉じる');
   await auditScreen(phone, 'steps-list');
-  await phone.openTab('週ごと');
+  await phone.openTab('週別');
   await auditScreen(phone, 'steps-weeks');
-  await phone.openTab('月ごと');
+  await phone.openTab('月別');
   await phone.pressButton('目標を変える');
   await auditScreen(phone, 'steps-goal');
 });

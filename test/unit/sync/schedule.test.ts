@@ -45,8 +45,8 @@ test('an hour offline costs 10 attempts', async () => {
 
 test('steps are still queued between retries', async () => {
   const phone = await startOfflinePhone();
-  phone.stepsByDate[TEST_TODAY] = 3000;
-  await phone.pollSteps();
+  phone.stepSource.setSteps(TEST_TODAY, 3000);
+  await vi.advanceTimersByTimeAsync(0);
   expect(phone.listPending()).toMatchObject([{steps: 3000}]);
   expect(phone.api.attemptCount).toBe(1);
 });

@@ -71,7 +71,7 @@ test('a failed read is reported and sends nothing', async () => {
 
 test('a total of 0 is not sent', async () => {
   const phone = await startPhone();
-  phone.stepsByDate[TEST_TODAY] = 0;
+  phone.stepSource.setSteps(TEST_TODAY, 0);
   await phone.synchronize();
   expect(phone.api.attemptCount).toBe(0);
 });
@@ -90,7 +90,7 @@ test('offline reads of one day are sent as their maximum, never their sum', asyn
       const phone = await startPhone();
       phone.api.errorCode = 'unavailable';
       for (const steps of readTotals) {
-        phone.stepsByDate[TEST_TODAY] = steps;
+        phone.stepSource.setSteps(TEST_TODAY, steps);
         await phone.synchronize();
       }
       phone.api.errorCode = null;
@@ -136,10 +136,10 @@ test('no day is sent for two accounts, whatever the clock and the network do', a
 
 test('a refused future date does not keep the next account off the phone', async () => {
   const phone = await startPhone('2026-10-12', '2026-10-12');
-  phone.stepsByDate['2026-12-25'] = 500;
+  phone.stepSource.setSteps('2026-12-25', 500);
   await synchronizeOn(phone, '2026-12-25');
   await phone.signIn('walker-b');
-  phone.stepsByDate[TEST_TODAY] = 3000;
+  phone.stepSource.setSteps(TEST_TODAY, 3000);
   await synchronizeOn(phone, TEST_TODAY);
   expect(phone.api.listLastSentDates()).toEqual([TEST_TODAY]);
 });

@@ -24,7 +24,7 @@ export function HistoryPager({
 }: HistoryPagerProps) {
   const {t} = useTranslation();
   const today = useToday();
-  const {formatPage} = usePeriodLabels(page.unit);
+  const {formatPage, formatYears} = usePeriodLabels(page.unit);
   return (
     <View className="flex-row items-center gap-2">
       <RoundButton
@@ -33,13 +33,14 @@ export function HistoryPager({
         isDisabled={!earliestDate || earliestDate >= page.firstDate}
         onPress={() => onChange(addDays(page.firstDate, -1))}
       />
-      <AppText
-        variant="strong"
-        aria-live="polite"
-        className="flex-1 text-center"
-      >
-        {formatPage(page)}
-      </AppText>
+      <View accessible aria-live="polite" className="flex-1">
+        <AppText variant="caption" tone="secondary" className="text-center">
+          {formatYears(page)}
+        </AppText>
+        <AppText variant="strong" className="text-center">
+          {formatPage(page)}
+        </AppText>
+      </View>
       <RoundButton
         icon={ArrowRight2}
         accessibilityLabel={t('records.steps.next')}

@@ -1,11 +1,9 @@
-import Flag from 'iconsax-react-nativejs/dist/esm/Flag';
 import {useTranslation} from 'react-i18next';
 import {View} from 'react-native';
 import {AppText} from '../../../components/AppText';
 import {Card} from '../../../components/cards/Card';
 import {ListRow} from '../../../components/cards/ListRow';
 import {Section} from '../../../components/layout/Section';
-import {Tag} from '../../../components/Tag';
 import type {PeriodSummary} from '../../../utils/helpers/historyDays';
 import {useToday} from '../../../utils/hooks/common/useToday';
 import {usePeriodLabels} from '../../../utils/hooks/stepHistory/usePeriodLabels';
@@ -22,8 +20,17 @@ export function PeriodList({
   const {t} = useTranslation();
   const today = useToday();
   const {formatPeriod} = usePeriodLabels(unit);
-  const isDaily = unit === 'day';
   const startedPeriods = periods.filter(period => period.firstDate <= today);
+
+  function getSubtitle(period: PeriodSummary): string | undefined {
+    if (unit !== 'day' && period.hasRecords) {
+      return t('records.steps.rowAverage', {steps: period.averageSteps});
+    }
+    if (period.isCorrected) {
+      return t('records.steps.corrected');
+    }
+    return period.totalSteps >= dailyGoal ? t('home.goalReached') : undefined;
+  }
 
   function renderTotal(period: PeriodSummary) {
     if (!period.hasRecords) {
@@ -31,18 +38,13 @@ export function PeriodList({
     }
     return (
       <View className="items-end gap-1">
-        <AppText variant="strong">
+        <AppText
+          variant="strong"
+          tone={period.averageSteps >= dailyGoal ? 'green' : 'primary'}
+        >
           {t('common.stepCount', {count: period.totalSteps})}
         </AppText>
-        <View className="max-w-full gap-1">
-          {period.isPending && <PendingTag />}
-          {isDaily && period.isCorrected && (
-            <Tag hue="orange" label={t('records.steps.corrected')} />
-          )}
-          {isDaily && period.totalSteps >= dailyGoal && (
-            <Tag hue="green" icon={Flag} label={t('home.goalReached')} />
-          )}
-        </View>
+        {period.isPending && <PendingTag />}
       </View>
     );
   }
@@ -54,11 +56,7 @@ export function PeriodList({
           <ListRow
             key={period.firstDate}
             title={formatPeriod(period)}
-            subtitle={
-              !isDaily && period.hasRecords
-                ? t('records.steps.rowAverage', {steps: period.averageSteps})
-                : undefined
-            }
+            subtitle={getSubtitle(period)}
             trailing={renderTotal(period)}
             onPress={() => onSelect(period)}
           />

@@ -55,7 +55,8 @@ export function StepChart({
         data={bars}
         barWidth={slotWidth - spacing}
         spacing={spacing}
-        initialSpacing={spacing / 2}
+        // The library applies this inset twice.
+        initialSpacing={spacing / 4}
         barBorderTopLeftRadius={BAR_RADIUS}
         barBorderTopRightRadius={BAR_RADIUS}
         xAxisTextNumberOfLines={2}

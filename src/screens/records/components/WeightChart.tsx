@@ -69,7 +69,7 @@ export function WeightChart({entries, firstDate, lastDate}: WeightChartProps) {
   return (
     <ChartFrame
       accessibilityLabel={t('records.weight.chartLabel', {
-        count: entries.length,
+        entryCount: entries.length,
         lowest: lowestKg.toFixed(1),
         highest: highestKg.toFixed(1),
       })}

@@ -6,7 +6,7 @@ import {useDateFormat} from '../common/useDateFormat';
 
 export function usePeriodLabels(unit: BarUnit) {
   const {t} = useTranslation();
-  const {formatDate, formatDay, formatMonth} = useDateFormat();
+  const {formatDay, formatMonth} = useDateFormat();
 
   function getNamedParts(date: IsoDate) {
     const {month, day, weekday} = getDateParts(date);
@@ -19,25 +19,27 @@ export function usePeriodLabels(unit: BarUnit) {
 
   const formatShortDate = (date: IsoDate) =>
     t('records.shortDate', getNamedParts(date));
-  const formatRange = (first: string, last: string) =>
-    t('records.range', {first, last});
+  const formatMonthName = (date: IsoDate) =>
+    t('records.steps.axis.month', getNamedParts(date));
+  const formatYear = (date: IsoDate) => t('records.year', getDateParts(date));
+
+  function formatRange(range: DateRange, format: (date: IsoDate) => string) {
+    const first = format(range.firstDate);
+    const last = format(range.lastDate);
+    return first === last ? first : t('records.range', {first, last});
+  }
 
   return {
     formatShortDate,
     formatAxisLabel: ({firstDate}: DateRange) =>
       t(`records.steps.axis.${unit}`, getNamedParts(firstDate)),
-    formatPeriod({firstDate, lastDate}: DateRange): string {
-      if (unit === 'week') {
-        return formatRange(
-          formatShortDate(firstDate),
-          formatShortDate(lastDate),
-        );
-      }
-      return unit === 'day' ? formatDay(firstDate) : formatMonth(firstDate);
-    },
-    formatPage: ({firstDate, lastDate}: DateRange) =>
-      unit === 'month'
-        ? formatRange(formatMonth(firstDate), formatMonth(lastDate))
-        : formatRange(formatDate(firstDate), formatShortDate(lastDate)),
+    formatPeriod: (range: DateRange) =>
+      formatRange(
+        range,
+        {day: formatDay, week: formatShortDate, month: formatMonth}[unit],
+      ),
+    formatYears: (range: DateRange) => formatRange(range, formatYear),
+    formatPage: (range: DateRange) =>
+      formatRange(range, unit === 'month' ? formatMonthName : formatShortDate),
   };
 }
