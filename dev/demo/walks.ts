@@ -1,1 +1,101 @@
-export async function loadWalks(): Promise<void> {}
+import {
+  getDayStart,
+  getFiscalYearAt,
+  getFiscalYearFirstDate,
+} from '@michikusa/core/rules/calendar';
+import type {Coordinate} from '@michikusa/core/rules/geo';
+import {
+  recordPasses,
+  startRun,
+} from '../../server/src/modules/courses/realRuns';
+import {joinVirtualCourse} from '../../server/src/modules/courses/virtualRuns';
+import {joinByCode} from '../../server/src/modules/events/joinEvent';
+import {stampSpot} from '../../server/src/modules/events/stampSpot';
+import {fixClock, getRelativeTime, type DemoContext} from './demoContext';
+import {getStableRandom, pickItem} from './random';
+import {DEMO_EVENT_CODE} from './walkContent/eventCode';
+import {insertEvents} from './walkContent/events';
+import {insertRealCourses} from './walkContent/realCourses';
+import {insertScenes} from './walkContent/scenes';
+import {insertVirtualCourses} from './walkContent/virtualCourses';
+import {WALKER_LOGINS} from './walkerLogins';
+
+const PARTICIPANT_COUNT = 24;
+
+/** Stops at 1 April, because the previous fiscal year is closed to awards. */
+function rewindClock(context: DemoContext, dayCount: number): DemoContext {
+  const yearStart = getDayStart(
+    getFiscalYearFirstDate(getFiscalYearAt(context.clock.now())),
+  );
+  const time = getRelativeTime(context, -dayCount);
+  return fixClock(context, time < yearStart ? yearStart : time);
+}
+
+function buildFix({lat, lng}: Coordinate) {
+  return {lat, lng, accuracyM: 10, isSimulated: false};
+}
+
+async function walkCourse(
+  context: DemoContext,
+  walkerId: string,
+  courseId: string,
+): Promise<void> {
+  const {run} = await startRun(context, walkerId, courseId);
+  const passes = run.checkpoints.map((checkpoint, checkpointIndex) => ({
+    ...buildFix(checkpoint),
+    checkpointIndex,
+    passedAt: run.startedAt,
+  }));
+  await recordPasses(context, walkerId, run.id, passes);
+}
+
+export async function loadWalks(context: DemoContext): Promise<void> {
+  const imageIds = await insertScenes(context);
+  const [townCourseId, riverCourseId] = await insertRealCourses(
+    context,
+    imageIds,
+  );
+  const [, highwayCourseId, moonCourseId] = await insertVirtualCourses(
+    context,
+    imageIds,
+  );
+  const {fairId, spots} = await insertEvents(context, imageIds);
+  const yesterday = rewindClock(context, 1);
+
+  async function stampSpots(walkerId: string, visitedSpots: typeof spots) {
+    for (const spot of visitedSpots) {
+      await stampSpot(yesterday, walkerId, spot.id, buildFix(spot));
+    }
+  }
+
+  async function loadParticipant(walkerId: string, index: number) {
+    await walkCourse(
+      yesterday,
+      walkerId,
+      pickItem([townCourseId, riverCourseId], 'course', index),
+    );
+    await joinVirtualCourse(yesterday, walkerId, moonCourseId);
+    await joinByCode(yesterday, walkerId, fairId, DEMO_EVENT_CODE);
+    await stampSpots(
+      walkerId,
+      spots.filter(spot => getStableRandom(spot.name, index) < 0.25),
+    );
+  }
+
+  // The first course, the fair and the first spot are left to do, all where the simulated phone starts.
+  const [mainWalkerId] = context.walkerIds;
+  await joinVirtualCourse(
+    rewindClock(context, 8),
+    mainWalkerId,
+    highwayCourseId,
+  );
+  await walkCourse(yesterday, mainWalkerId, riverCourseId);
+  await stampSpots(mainWalkerId, [spots[1], spots[2], spots[4], spots[7]]);
+
+  await Promise.all(
+    context.walkerIds
+      .slice(WALKER_LOGINS.length)
+      .slice(0, PARTICIPANT_COUNT)
+      .map(loadParticipant),
+  );
+}

@@ -1,4 +1,5 @@
 import {ApiError} from '../contract/errors';
+import {findNearest} from './direction';
 import {calculateDistanceM, type Coordinate} from './geo';
 
 export const MAX_FIX_ACCURACY_M = 100;
@@ -35,6 +36,20 @@ export function isWithinRadius(
   target: ArrivalTarget,
 ): boolean {
   return calculateDistanceM(position, target) <= target.radiusM;
+}
+
+/** The target that a check-in at `position` means. Radii differ, so one in range beats a nearer one. */
+export function findCheckInTarget<Target extends ArrivalTarget>(
+  position: Coordinate,
+  targets: readonly Target[],
+): Target | undefined {
+  const targetsInRange = targets.filter(target =>
+    isWithinRadius(position, target),
+  );
+  return findNearest(
+    position,
+    targetsInRange.length > 0 ? targetsInRange : targets,
+  );
 }
 
 /** Throws the reason why `fix` does not count as an arrival at `target`. */

@@ -1,1 +1,6 @@
-export function useWalkTracking(): void {}
+import {useResumeEffect} from '../common/useResumeEffect';
+import {useWalkTracker} from './useWalkTracker';
+
+export function useWalkTracking(): void {
+  useResumeEffect(useWalkTracker().resumeTracking);
+}

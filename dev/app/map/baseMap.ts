@@ -1,0 +1,82 @@
+import L from 'leaflet';
+import 'leaflet/dist/leaflet.css';
+import {useEffect, useRef, useState} from 'react';
+import {
+  CONTOURS,
+  FIELDS,
+  MAIN_ROADS,
+  PARKS,
+  PLACE_LABELS,
+  RAILWAYS,
+  STREETS,
+  WATERS,
+} from '../../demo/cityLayout';
+import {CITY_CENTER, toCityCoordinate, type Offset} from '../../demo/geography';
+import './map.css';
+
+// From bottom to top. map.css styles each class.
+const LAYERS: [className: string, shapes: Offset[][], isArea: boolean][] = [
+  ['map-field', FIELDS, true],
+  ['map-street', STREETS, false],
+  ['map-park', PARKS, true],
+  ['map-contour', CONTOURS, true],
+  ['map-water', WATERS, true],
+  ['map-road', MAIN_ROADS, false],
+  ['map-railway', RAILWAYS, false],
+];
+
+/** Leaflet treats a string as HTML, so the text goes in as a node. */
+export function createTextIcon(
+  className: string,
+  text: string,
+  size: L.PointTuple,
+): L.DivIcon {
+  const html = document.createElement('span');
+  html.textContent = text;
+  return L.divIcon({className, html, iconSize: size});
+}
+
+function drawCity(map: L.Map): void {
+  for (const [className, shapes, isArea] of LAYERS) {
+    for (const shape of shapes) {
+      const createShape = isArea ? L.polygon : L.polyline;
+      createShape(shape.map(toCityCoordinate), {
+        className,
+        interactive: false,
+      }).addTo(map);
+    }
+  }
+  for (const [name, offset] of PLACE_LABELS) {
+    L.marker(toCityCoordinate(offset), {
+      icon: createTextIcon('map-label', name, [80, 16]),
+      pane: 'shadowPane',
+      interactive: false,
+      keyboard: false,
+    }).addTo(map);
+  }
+}
+
+/** A Leaflet map of the demo city, drawn without tiles, in the element given `containerRef`. */
+export function useBaseMap() {
+  const containerRef = useRef<HTMLDivElement>(null);
+  const [map, setMap] = useState<L.Map>();
+
+  useEffect(() => {
+    const createdMap = L.map(containerRef.current as HTMLElement, {
+      center: CITY_CENTER,
+      zoom: 13,
+      maxZoom: 18,
+      zoomSnap: 0,
+      attributionControl: false,
+      scrollWheelZoom: false,
+      // An animation that ends after the map is removed throws.
+      zoomAnimation: false,
+    });
+    drawCity(createdMap);
+    L.control.scale({imperial: false}).addTo(createdMap);
+    setMap(createdMap);
+    return () => void createdMap.remove();
+  }, []);
+
+  return {containerRef, map};
+}

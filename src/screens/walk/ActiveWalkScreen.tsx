@@ -1,0 +1,54 @@
+import Routing from 'iconsax-react-nativejs/dist/esm/Routing';
+import {useEffect} from 'react';
+import {useTranslation} from 'react-i18next';
+import {View} from 'react-native';
+import {PillButton} from '../../components/buttons/PillButton';
+import {StateMessage} from '../../components/feedback/StateMessage';
+import {InnerHeader} from '../../components/layout/InnerHeader';
+import {Screen} from '../../components/layout/Screen';
+import {useAppNavigation} from '../../navigation/useAppNavigation';
+import {useActiveWalk} from '../../utils/hooks/courses/useActiveWalk';
+import {useWalkTracker} from '../../utils/hooks/courses/useWalkTracker';
+import {TrackingView} from './components/TrackingView';
+import {WalkResult} from './components/WalkResult';
+
+export function ActiveWalkScreen() {
+  const {t} = useTranslation();
+  const navigation = useAppNavigation();
+  const {dismissResult} = useWalkTracker();
+  const walk = useActiveWalk();
+
+  useEffect(
+    () => navigation.addListener('beforeRemove', dismissResult),
+    [navigation, dismissResult],
+  );
+
+  if (walk?.phase === 'tracking') {
+    return <TrackingView walk={walk} />;
+  }
+  return (
+    <Screen
+      hue="green"
+      header={<InnerHeader title={walk?.title ?? t('walk.courses.title')} />}
+      footer={
+        <PillButton
+          label={t('walk.result.goHome')}
+          onPress={() => navigation.popTo('Tabs', {screen: 'Home'})}
+        />
+      }
+    >
+      <View className="grow justify-center">
+        {walk ? (
+          <WalkResult walk={walk} />
+        ) : (
+          <StateMessage
+            icon={Routing}
+            hue="green"
+            title={t('walk.active.none.title')}
+            message={t('walk.active.none.message')}
+          />
+        )}
+      </View>
+    </Screen>
+  );
+}

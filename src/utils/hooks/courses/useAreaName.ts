@@ -1,0 +1,8 @@
+import {useCity} from '../city/useCity';
+import {useLocalizedName} from '../city/useLocalizedName';
+
+export function useAreaName(areaId: string | null): string | undefined {
+  const getLocalizedName = useLocalizedName();
+  const area = useCity().data?.areas.find(({id}) => id === areaId);
+  return area && getLocalizedName(area);
+}

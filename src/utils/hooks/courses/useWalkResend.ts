@@ -1,0 +1,6 @@
+import {useMutation} from '@tanstack/react-query';
+import {useWalkTracker} from './useWalkTracker';
+
+export function useWalkResend() {
+  return useMutation({mutationFn: useWalkTracker().sendProgress});
+}

@@ -1,0 +1,6 @@
+import {useMutation} from '@tanstack/react-query';
+import {useWalkTracker} from './useWalkTracker';
+
+export function useWalkStart() {
+  return useMutation({mutationFn: useWalkTracker().startWalk});
+}
