@@ -1,3 +1,4 @@
+import {RANKING_SCOPES, rankingSchema} from '@michikusa/core/contract/rankings';
 import {HOUR_MS} from '@michikusa/core/rules/calendar';
 import {expect} from 'vitest';
 import {computeRankings} from '../../server/src/modules/rankings/computeRankings';
@@ -62,6 +63,32 @@ test('a walker beyond the top 100 shares a rank with a tie', async ({
     rankedCount: 107,
     ownEntries: [{rank: 106, stepsToNextRank: 8500}],
   });
+});
+
+test("one walker's own entry is not marked in another's reply", async ({
+  server,
+  walker,
+}) => {
+  const otherWalker = await server.createWalker();
+  await syncToday(server, walker, 8000);
+  await computeRankings(server.context);
+  expect((await getRanking(walker)).entries).toMatchObject([{isOwn: true}]);
+  expect((await getRanking(otherWalker)).entries).toMatchObject([
+    {isOwn: false},
+  ]);
+});
+
+test('a reply holds exactly the fields of the contract', async ({
+  server,
+  walker,
+}) => {
+  await syncToday(server, walker, 8000);
+  await insertGroup(server, [walker.id]);
+  await computeRankings(server.context);
+  for (const scope of RANKING_SCOPES) {
+    const ranking = await getRanking(walker, scope);
+    expect(rankingSchema.parse(ranking)).toEqual(ranking);
+  }
 });
 
 test('a walker with 0 steps is left out', async ({server, walker}) => {

@@ -1,5 +1,6 @@
 import type {
   Ranking,
+  RankingEntry,
   RankingQuery,
   RankingScope,
 } from '@michikusa/core/contract/rankings';
@@ -11,7 +12,7 @@ import type {LeaderListCache} from './leaderListCache';
 import {toRankingEntry, type LeaderList} from './leaderLists';
 import {getOwnRanks} from './ownRanks';
 
-const EMPTY_LIST: LeaderList = {rankedCount: 0, rows: []};
+const EMPTY_LIST: LeaderList = {rankedCount: 0, entries: [], ids: []};
 
 function getSegment(
   scope: RankingScope,
@@ -22,6 +23,23 @@ function getSegment(
     return String(ageBand);
   }
   return scope === 'area' ? areaId : '';
+}
+
+/** Returns the shared array itself when none of `ownIds` is listed, so that its JSON is reused. */
+function markOwnEntries(
+  {entries, ids}: LeaderList,
+  ownIds: string[],
+): RankingEntry[] {
+  const ownIndexes = ownIds
+    .map(id => ids.indexOf(id))
+    .filter(index => index >= 0);
+  if (ownIndexes.length === 0) {
+    return entries;
+  }
+  return entries.map((entry, index) => ({
+    ...entry,
+    isOwn: ownIndexes.includes(index),
+  }));
 }
 
 export async function getRanking(
@@ -56,9 +74,7 @@ export async function getRanking(
     areaId,
     isExcluded: own.isExcluded,
     rankedCount: leaders.rankedCount,
-    entries: leaders.rows.map(row =>
-      toRankingEntry(row, ownIds.includes(row.id)),
-    ),
+    entries: markOwnEntries(leaders, ownIds),
     ownEntries: own.rows.map(row => ({
       ...toRankingEntry(row, true),
       stepsToNextRank: row.gap,

@@ -23,7 +23,10 @@ export interface RankedRow {
 
 export interface LeaderList {
   rankedCount: number;
-  rows: RankedRow[];
+  /** Shared by every reply, so none has `isOwn` set. */
+  entries: RankingEntry[];
+  /** The id behind each entry, unnamed ones included. */
+  ids: string[];
 }
 
 export interface LeaderListAddress {
@@ -106,5 +109,12 @@ export async function loadLeaderList(
     .select('id')
     .where('id', '=', snapshotId)
     .executeTakeFirst();
-  return snapshot ? {rows, rankedCount: rows[0]?.rankedCount ?? 0} : null;
+  if (!snapshot) {
+    return null;
+  }
+  return {
+    rankedCount: rows[0]?.rankedCount ?? 0,
+    entries: rows.map(row => toRankingEntry(row, false)),
+    ids: rows.map(row => row.id),
+  };
 }

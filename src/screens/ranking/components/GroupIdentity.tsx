@@ -1,0 +1,26 @@
+import type {GroupSummary} from '@michikusa/core/contract/groups';
+import Buildings from 'iconsax-react-nativejs/dist/esm/Buildings';
+import People from 'iconsax-react-nativejs/dist/esm/People';
+import {useTranslation} from 'react-i18next';
+import {View} from 'react-native';
+import {AppText} from '../../../components/AppText';
+import {IconDisc} from '../../../components/IconDisc';
+
+export const GROUP_ICONS = {group: People, company: Buildings};
+
+export function GroupIdentity({group}: {group: GroupSummary}) {
+  const {t} = useTranslation();
+  return (
+    <View className="flex-row items-center gap-3">
+      <IconDisc icon={GROUP_ICONS[group.kind]} hue="violet" size={56} />
+      <View className="flex-1">
+        <AppText variant="title" role="heading">
+          {group.name}
+        </AppText>
+        <AppText tone="secondary">
+          {t('ranking.groups.memberCount', {count: group.memberCount})}
+        </AppText>
+      </View>
+    </View>
+  );
+}

@@ -1,0 +1,35 @@
+import type {Ranking, RankingScope} from '@michikusa/core/contract/rankings';
+import {
+  OLDEST_AGE_BAND,
+  YOUNGEST_AGE_BAND,
+} from '@michikusa/core/rules/rankings';
+import {useTranslation} from 'react-i18next';
+import {useCity} from '../city/useCity';
+import {useLocalizedName} from '../city/useLocalizedName';
+
+function getAgeBandKey(ageBand: number) {
+  if (ageBand === YOUNGEST_AGE_BAND) {
+    return 'youngest';
+  }
+  return ageBand === OLDEST_AGE_BAND ? 'oldest' : 'decade';
+}
+
+/** Names whom a ranking covers, such as 70代 or 北区. */
+export function useSegmentName(
+  scope: RankingScope,
+  {ageBand, areaId}: Ranking,
+): string {
+  const {t} = useTranslation();
+  const getLocalizedName = useLocalizedName();
+  const area = useCity().data?.areas.find(({id}) => id === areaId);
+
+  if (scope === 'overall') {
+    return t('ranking.wholeCity');
+  }
+  if (scope === 'ageBand') {
+    return t(`ranking.ageBands.${getAgeBandKey(ageBand)}`, {age: ageBand});
+  }
+  return scope === 'area' && area
+    ? getLocalizedName(area)
+    : t(`ranking.scopes.${scope}`);
+}
