@@ -1,3 +1,4 @@
+const fs = require('node:fs');
 const path = require('node:path');
 const {getDefaultConfig, mergeConfig} = require('@react-native/metro-config');
 const {withNativeWind} = require('nativewind/metro');
@@ -16,8 +17,22 @@ function buildDirectoryPattern(directory) {
   return new RegExp(`^${prefix.replace(/[\\^$.*+?()[\]{}|]/g, '\\$&')}`);
 }
 
-const config = mergeConfig(getDefaultConfig(__dirname), {
+const defaultConfig = getDefaultConfig(__dirname);
+const {minifierConfig} = defaultConfig.transformer;
+
+const config = mergeConfig(defaultConfig, {
+  // NativeWind's transformer has no cache key, so Metro would miss a change to these files.
+  cacheVersion: ['babel.config.js', 'metro.config.js']
+    .map(file => fs.readFileSync(path.join(__dirname, file), 'utf8'))
+    .join(),
   resolver: {blockList: BLOCKED_DIRECTORIES.map(buildDirectoryPattern)},
+  transformer: {
+    minifierConfig: {
+      ...minifierConfig,
+      // Hermes reads UTF-8, and escapes would double the size of Japanese text.
+      output: {...minifierConfig.output, ascii_only: false},
+    },
+  },
 });
 
 module.exports = withNativeWind(config, {

@@ -2,7 +2,8 @@
 export const DEVICE_STORAGE_KEYS = {
   tokenMarker: 'michikusa.device.tokenMarker',
   healthConnectRefusalCount: 'michikusa.device.healthConnectRefusalCount',
-  firstMissedStepDate: 'michikusa.device.firstMissedStepDate',
+  healthConnectMissedDate: 'michikusa.device.healthConnectMissedDate',
+  motionSensorMissedDate: 'michikusa.device.motionSensorMissedDate',
   // Android reports a permission that was never requested as denied, so the last result is stored.
   motionPermissionResult: 'michikusa.device.motionPermissionResult',
   locationPermissionResult: 'michikusa.device.locationPermissionResult',

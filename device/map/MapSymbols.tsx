@@ -7,7 +7,7 @@ import type {MapMarker} from '../../src/ports/mapView';
 /** The side of a symbol's square, which is also its touch target. */
 export const SYMBOL_SIZE = 48;
 
-export const ROUTE_STYLE = {color: HUE_RAMPS.green[500], width: 5};
+export const ROUTE_WIDTH = 4;
 export const RADIUS_STYLE = {
   stroke: HUE_RAMPS.violet[500],
   fill: `${HUE_RAMPS.violet[500]}26`,

@@ -5,7 +5,7 @@ import MapView, {Circle, Marker, Polyline} from 'react-native-maps';
 import type {MapViewProps} from '../../src/ports/mapView';
 import {useTheme} from '../../src/utils/hooks/common/useTheme';
 import {getMapBounds, type MapBounds} from './mapBounds';
-import {PinSymbol, RADIUS_STYLE, ROUTE_STYLE, WalkerSymbol} from './MapSymbols';
+import {PinSymbol, RADIUS_STYLE, ROUTE_WIDTH, WalkerSymbol} from './MapSymbols';
 
 const VIEWPORT_SCALE = 1.35;
 const CENTER_ANCHOR = {x: 0.5, y: 0.5};
@@ -31,7 +31,8 @@ export function ProviderMap({
   accessibilityLabel,
 }: MapViewProps) {
   const {t} = useTranslation();
-  const colorScheme = useTheme().isDark ? 'dark' : 'light';
+  const {isDark, tones} = useTheme();
+  const colorScheme = isDark ? 'dark' : 'light';
   const bounds = getMapBounds({polylines, markers});
   const region = bounds ? toRegion(bounds) : undefined;
 
@@ -52,8 +53,8 @@ export function ProviderMap({
         <Polyline
           key={index}
           coordinates={polyline.map(toLatLng)}
-          strokeColor={ROUTE_STYLE.color}
-          strokeWidth={ROUTE_STYLE.width}
+          strokeColor={tones.green}
+          strokeWidth={ROUTE_WIDTH}
         />
       ))}
       {markers.map(marker =>

@@ -4,12 +4,13 @@ import {useTranslation} from 'react-i18next';
 import {Pressable, View} from 'react-native';
 import Svg, {Circle, Polyline} from 'react-native-svg';
 import type {MapViewProps} from '../../src/ports/mapView';
+import {useTheme} from '../../src/utils/hooks/common/useTheme';
 import {getMapBounds, type MapBounds} from './mapBounds';
 import {MapLegend} from './MapLegend';
 import {
   PinSymbol,
   RADIUS_STYLE,
-  ROUTE_STYLE,
+  ROUTE_WIDTH,
   SYMBOL_SIZE,
   WalkerSymbol,
 } from './MapSymbols';
@@ -30,6 +31,7 @@ function MapDrawing({
   size,
 }: MapDrawingProps) {
   const {t} = useTranslation();
+  const {tones} = useTheme();
   const {projectPoint, pixelsPerMeter} = createProjection(bounds, size);
 
   function getSymbolOffset(point: Coordinate) {
@@ -60,8 +62,8 @@ function MapDrawing({
                 .map(({x, y}) => `${x},${y}`)
                 .join(' ')}
               fill="none"
-              stroke={ROUTE_STYLE.color}
-              strokeWidth={ROUTE_STYLE.width}
+              stroke={tones.green}
+              strokeWidth={ROUTE_WIDTH}
               strokeLinecap="round"
               strokeLinejoin="round"
             />

@@ -55,6 +55,7 @@ export function createHealthConnectProvider(
   }
 
   return {
+    missedDateKey: DEVICE_STORAGE_KEYS.healthConnectMissedDate,
     getAccess,
     readDailyTotals: readHealthConnectTotals,
 

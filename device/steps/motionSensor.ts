@@ -49,6 +49,7 @@ export function createMotionSensorProvider(
   }
 
   return {
+    missedDateKey: DEVICE_STORAGE_KEYS.motionSensorMissedDate,
     getAccess,
     openSettings: () => Linking.openSettings(),
 

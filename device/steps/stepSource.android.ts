@@ -6,7 +6,6 @@ import type {
   HealthAccess,
   StepSource,
 } from '../../src/ports/stepSource';
-import {DEVICE_STORAGE_KEYS} from '../storageKeys';
 import {createHealthConnectProvider} from './healthConnect';
 import {createMotionSensorProvider} from './motionSensor';
 import type {StepProvider} from './stepProvider';
@@ -37,7 +36,6 @@ export function createStepSource(
   storage: KeyValueStorage,
   clock: Clock,
 ): StepSource {
-  const {firstMissedStepDate} = DEVICE_STORAGE_KEYS;
   const healthConnect = createHealthConnectProvider(storage);
   const motionSensor = createMotionSensorProvider(storage, clock);
 
@@ -69,6 +67,31 @@ export function createStepSource(
     );
   }
 
+  /**
+   * Health Connect may refuse background reads for weeks while the sensor advances the sync
+   * cursor. A failed read therefore stores its first date, where the provider's next read starts.
+   */
+  async function readWithMissedDays(
+    provider: StepProvider,
+    firstDate: IsoDate,
+    lastDate: IsoDate,
+  ): Promise<DailyStepTotal[]> {
+    const missedDate = await storage.getItem(provider.missedDateKey);
+    const startDate =
+      missedDate && missedDate < firstDate ? missedDate : firstDate;
+    try {
+      if ((await provider.getAccess()) !== 'granted') {
+        return [];
+      }
+      const totals = await provider.readDailyTotals(startDate, lastDate);
+      await storage.removeItem(provider.missedDateKey);
+      return totals;
+    } catch (error) {
+      await storage.setItem(provider.missedDateKey, startDate);
+      throw error;
+    }
+  }
+
   return {
     getAccess: () => combineAccess(provider => provider.getAccess()),
     requestAccess: () => combineAccess(provider => provider.requestAccess()),
@@ -83,23 +106,12 @@ export function createStepSource(
       await (isSensorOnly ? motionSensor : healthConnect).openSettings();
     },
 
-    // Health Connect may refuse background reads for weeks while the sensor advances the sync
-    // cursor. The first date that a provider missed is stored, and read again until both succeed.
     async readDailyTotals(firstDate, lastDate) {
-      const missedDate = await storage.getItem(firstMissedStepDate);
-      const startDate =
-        missedDate && missedDate < firstDate ? missedDate : firstDate;
-      const {values, errors} = await callProviders(async provider =>
-        (await provider.getAccess()) === 'granted'
-          ? provider.readDailyTotals(startDate, lastDate)
-          : [],
+      const {values, errors} = await callProviders(provider =>
+        readWithMissedDays(provider, firstDate, lastDate),
       );
       const totals = selectLargestPerDay(values.flat());
-      if (errors.length === 0) {
-        await storage.removeItem(firstMissedStepDate);
-      } else if (totals.length > 0) {
-        await storage.setItem(firstMissedStepDate, startDate);
-      } else {
+      if (errors.length > 0 && totals.length === 0) {
         throw errors[0];
       }
       return totals;

@@ -8,13 +8,13 @@
         android:translateX="-7"
         android:translateY="-8">
         <path
+            android:fillColor="#FFFFFF"
+            android:pathData="M32,30 C22,31 16,25 16,16 c10,-1 16,5 16,14 z" />
+        <path
             android:pathData="M15,51 h22 a6,6 0 0 0 0,-12 h-1 a4,4 0 0 1 -4,-4 v-7"
             android:strokeColor="#FFFFFF"
             android:strokeLineCap="round"
             android:strokeWidth="5" />
-        <path
-            android:fillColor="#FFFFFF"
-            android:pathData="M32,30 C22,31 16,25 16,16 c10,-1 16,5 16,14 z" />
         <path
             android:fillColor="#FFFFFF"
             android:pathData="M30,30 c-1,-12 6,-19 18,-19 c1,12 -6,19 -18,19 z" />
