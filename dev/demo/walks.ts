@@ -4,6 +4,8 @@ import {
   getFiscalYearFirstDate,
 } from '@michikusa/core/rules/calendar';
 import type {Coordinate} from '@michikusa/core/rules/geo';
+import type {Insertable} from 'kysely';
+import type {DB} from '../../server/src/db/schema';
 import {
   recordPasses,
   startRun,
@@ -15,9 +17,9 @@ import {fixClock, getRelativeTime, type DemoContext} from './demoContext';
 import {getStableRandom, pickItem} from './random';
 import {DEMO_EVENT_CODE} from './walkContent/eventCode';
 import {insertEvents} from './walkContent/events';
-import {insertRealCourses} from './walkContent/realCourses';
+import {buildRealCourses} from './walkContent/realCourses';
 import {insertScenes} from './walkContent/scenes';
-import {insertVirtualCourses} from './walkContent/virtualCourses';
+import {buildVirtualCourses} from './walkContent/virtualCourses';
 import {WALKER_LOGINS} from './walkerLogins';
 
 const PARTICIPANT_COUNT = 24;
@@ -29,6 +31,19 @@ function rewindClock(context: DemoContext, dayCount: number): DemoContext {
   );
   const time = getRelativeTime(context, -dayCount);
   return fixClock(context, time < yearStart ? yearStart : time);
+}
+
+/** Returns the ids in the order of `courses`. */
+async function insertCourses(
+  {db}: DemoContext,
+  courses: Insertable<DB['courses']>[],
+): Promise<string[]> {
+  const rows = await db
+    .insertInto('courses')
+    .values(courses)
+    .returning('id')
+    .execute();
+  return rows.map(row => row.id);
 }
 
 function buildFix({lat, lng}: Coordinate) {
@@ -51,13 +66,13 @@ async function walkCourse(
 
 export async function loadWalks(context: DemoContext): Promise<void> {
   const imageIds = await insertScenes(context);
-  const [townCourseId, riverCourseId] = await insertRealCourses(
+  const [townCourseId, riverCourseId] = await insertCourses(
     context,
-    imageIds,
+    buildRealCourses(context, imageIds),
   );
-  const [, highwayCourseId, moonCourseId] = await insertVirtualCourses(
+  const [, highwayCourseId, moonCourseId] = await insertCourses(
     context,
-    imageIds,
+    buildVirtualCourses(context, imageIds),
   );
   const {fairId, spots} = await insertEvents(context, imageIds);
   const yesterday = rewindClock(context, 1);

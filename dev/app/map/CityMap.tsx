@@ -57,7 +57,6 @@ function buildContent({
       icon: createTextIcon(`map-pin ${state}`, label, [28, 28]),
       title,
       keyboard: false,
-      bubblingMouseEvents: true,
     })
       .on('click', () => onMarkerPress?.(id))
       .addTo(group);

@@ -69,6 +69,8 @@ export function useBaseMap() {
       zoomSnap: 0,
       attributionControl: false,
       scrollWheelZoom: false,
+      // Taking the focus would scroll the page between a press and its click.
+      keyboard: false,
       // An animation that ends after the map is removed throws.
       zoomAnimation: false,
     });

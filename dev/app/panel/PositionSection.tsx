@@ -26,6 +26,14 @@ export function PositionSection() {
   const shownMap = useStore(shownMapStore);
   const simulation = useStore(simulationStore);
   useEffect(() => connectWalkSimulation(), []);
+
+  function moveToMarker(markerId: string) {
+    const marker = shownMap.markers.find(({id}) => id === markerId);
+    if (marker) {
+      updatePosition({lat: marker.lat, lng: marker.lng});
+    }
+  }
+
   return (
     <section>
       <h2>Position</h2>
@@ -39,6 +47,7 @@ export function PositionSection() {
           walkerPosition={position}
           accessibilityLabel="Position of the phone"
           onMapPress={updatePosition}
+          onMarkerPress={moveToMarker}
         />
       </div>
       {POSITION_FIELDS.map(([field, label]) => (

@@ -113,12 +113,11 @@ const COURSES = [
   },
 ] as const;
 
-/** Returns the ids in the order of `COURSES`. */
-export async function insertRealCourses(
+export function buildRealCourses(
   context: DemoContext,
   imageIds: SceneImageIds,
-): Promise<string[]> {
-  const values = COURSES.map(
+) {
+  return COURSES.map(
     ({scene, wardIndex, route, checkpointNames, ...columns}) => {
       const polyline = parseOffsets(route).map(toCityCoordinate);
       const checkpoints = Object.entries(checkpointNames).map(
@@ -140,10 +139,4 @@ export async function insertRealCourses(
       };
     },
   );
-  const rows = await context.db
-    .insertInto('courses')
-    .values(values)
-    .returning('id')
-    .execute();
-  return rows.map(row => row.id);
 }

@@ -87,12 +87,11 @@ const COURSES = [
   },
 ] as const;
 
-/** Returns the ids in the order of `COURSES`. */
-export async function insertVirtualCourses(
+export function buildVirtualCourses(
   context: DemoContext,
   imageIds: SceneImageIds,
-): Promise<string[]> {
-  const values = COURSES.map(({scene, milestones, ...columns}) => ({
+) {
+  return COURSES.map(({scene, milestones, ...columns}) => ({
     ...columns,
     type: 'virtual' as const,
     imageId: imageIds[scene],
@@ -106,10 +105,4 @@ export async function insertVirtualCourses(
     ),
     publishAt: getRelativeTime(context, -90),
   }));
-  const rows = await context.db
-    .insertInto('courses')
-    .values(values)
-    .returning('id')
-    .execute();
-  return rows.map(row => row.id);
 }
