@@ -56,6 +56,21 @@ test("a reset replaces a group's name", async ({server, desk, walker}) => {
   expect((await getGroup(walker, group)).name).toMatch(/^グループ\d{4}$/);
 });
 
+test.for(['walker', 'group'])(
+  'the owner of a reset %s name is told the new one',
+  async (subject, {server, desk, walker}) => {
+    const {id} =
+      subject === 'group'
+        ? await insertGroup(server, [walker.id], {name: 'さんぽ'})
+        : walker;
+    await desk.names.resetName({body: {subject, id, name: 'さんぽ'}});
+    expect(server.outbox.messages[0]).toMatchObject({
+      to: walker.contact,
+      text: expect.stringMatching(/\d{4}」に変更しました/),
+    });
+  },
+);
+
 test('a dismissal keeps the name and closes its reports', async ({
   server,
   desk,

@@ -1,5 +1,35 @@
+import {reportRoutes} from '@michikusa/core/contract/staff/reports';
+import InsightsOutlined from '@mui/icons-material/InsightsOutlined';
+import PollOutlined from '@mui/icons-material/PollOutlined';
 import type {Feature} from '../feature';
+import {DashboardPage} from './DashboardPage';
 import en from './en.json';
 import ja from './ja.json';
+import {SurveyResultsPage} from './SurveyResultsPage';
 
-export const reportsFeature: Feature = {translations: {ja, en}};
+const DASHBOARD_ROLES = reportRoutes.getDashboard.access;
+const SURVEY_RESULTS_PAGE = {
+  path: '/survey-results',
+  roles: reportRoutes.getSurveyResults.access,
+};
+
+export const reportsFeature: Feature = {
+  translations: {ja, en},
+  menuItems: [
+    {
+      section: 'overview',
+      path: '/',
+      label: 'reports.title',
+      icon: InsightsOutlined,
+      roles: DASHBOARD_ROLES,
+    },
+    {
+      ...SURVEY_RESULTS_PAGE,
+      section: 'overview',
+      label: 'reports.surveys.title',
+      icon: PollOutlined,
+    },
+  ],
+  pages: [{...SURVEY_RESULTS_PAGE, component: SurveyResultsPage}],
+  dashboard: {component: DashboardPage, roles: DASHBOARD_ROLES},
+};

@@ -11,6 +11,7 @@ import {
 } from '../../auditLog/recordAuditEvent';
 import {lockGroup} from '../../groups/membership';
 import {findProfile} from '../../profile/queries';
+import {sendResetNotice} from './sendResetNotice';
 
 const NEUTRAL_NAME_PREFIXES = {walker: 'ウォーカー', group: 'グループ'};
 const NEUTRAL_NAME_DIGIT_COUNT = 4;
@@ -74,16 +75,17 @@ export function dismissReports(
     );
 }
 
-export function resetName(
-  {db, clock}: ServerContext,
+export async function resetName(
+  context: ServerContext,
   staffId: string,
   target: NamedSubject,
 ): Promise<void> {
+  const {db, clock} = context;
   const {subject, id} = target;
   const name =
     NEUTRAL_NAME_PREFIXES[subject] +
     generateCode(DIGIT_ALPHABET, NEUTRAL_NAME_DIGIT_COUNT);
-  return db.transaction().execute(async trx => {
+  await db.transaction().execute(async trx => {
     await closeReports(
       trx,
       target,
@@ -104,4 +106,5 @@ export function resetName(
         .execute();
     }
   });
+  await sendResetNotice(context, {...target, name});
 }

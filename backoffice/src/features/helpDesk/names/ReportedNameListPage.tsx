@@ -1,0 +1,84 @@
+import type {ReportedName} from '@michikusa/core/contract/staff/moderation';
+import {Stack} from '@mui/material';
+import {DataTable, useTranslate} from 'react-admin';
+import {JapanDateTimeField} from '../../../lists/JapanDateTimeField';
+import {ListPage} from '../../../lists/ListPage';
+import {ConfirmButton} from '../actionButtons';
+import {reportedNameApi} from '../helpDeskApi';
+import {SecondaryText} from '../textParts';
+import {WalkerLink} from '../walkerLabels';
+import {ResetNameButton} from './ResetNameButton';
+
+function CurrentName({target}: {target: ReportedName}) {
+  const translate = useTranslate();
+  const {subject, id, name, reportedNames} = target;
+  const formerNames = reportedNames.filter(
+    reportedName => reportedName !== name,
+  );
+  return (
+    <>
+      {subject === 'walker' ? (
+        <WalkerLink id={id} nickname={name} />
+      ) : (
+        <b>{name}</b>
+      )}
+      {formerNames.length > 0 && (
+        <SecondaryText>
+          {translate('helpDesk.names.reportedAs', {
+            names: formerNames.join(' / '),
+          })}
+        </SecondaryText>
+      )}
+    </>
+  );
+}
+
+function NameActions({target}: {target: ReportedName}) {
+  const translate = useTranslate();
+  return (
+    <Stack direction="row" gap={1}>
+      <ResetNameButton target={target} />
+      <ConfirmButton
+        label="helpDesk.names.dismiss"
+        message={translate('helpDesk.names.dismissMessage', {
+          name: target.name,
+        })}
+        onConfirm={() => reportedNameApi.dismissReports({body: target})}
+      />
+    </Stack>
+  );
+}
+
+export function ReportedNameListPage() {
+  const translate = useTranslate();
+  return (
+    <ListPage
+      title="resources.reportedNames.name"
+      description="helpDesk.names.description"
+      emptyMessage="helpDesk.names.empty"
+      sort={{field: 'reporterCount', order: 'DESC'}}
+    >
+      <DataTable.Col<ReportedName>
+        label="helpDesk.names.currentName"
+        render={target => <CurrentName target={target} />}
+      />
+      <DataTable.Col<ReportedName>
+        label="helpDesk.names.subject"
+        render={({subject}) => translate(`helpDesk.names.subjects.${subject}`)}
+      />
+      <DataTable.NumberCol
+        source="reporterCount"
+        label="helpDesk.names.reporterCount"
+      />
+      <DataTable.Col
+        source="lastReportedAt"
+        label="helpDesk.names.lastReportedAt"
+        field={JapanDateTimeField}
+      />
+      <DataTable.Col<ReportedName>
+        label="helpDesk.actions"
+        render={target => <NameActions target={target} />}
+      />
+    </ListPage>
+  );
+}

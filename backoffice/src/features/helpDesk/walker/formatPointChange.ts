@@ -1,0 +1,3 @@
+export function formatPointChange(amount: number): string {
+  return amount.toLocaleString('en', {signDisplay: 'exceptZero'});
+}

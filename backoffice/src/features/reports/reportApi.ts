@@ -1,0 +1,4 @@
+import {reportRoutes} from '@michikusa/core/contract/staff/reports';
+import {createApi} from '../../api/client';
+
+export const reportApi = createApi(reportRoutes);
