@@ -1,8 +1,4 @@
-import {
-  getDayStart,
-  getFiscalYearAt,
-  getFiscalYearFirstDate,
-} from '@michikusa/core/rules/calendar';
+import {getFiscalYearAt} from '@michikusa/core/rules/calendar';
 import type {Coordinate} from '@michikusa/core/rules/geo';
 import type {Insertable} from 'kysely';
 import type {DB} from '../../server/src/db/schema';
@@ -24,13 +20,13 @@ import {WALKER_LOGINS} from './walkerLogins';
 
 const PARTICIPANT_COUNT = 24;
 
-/** Stops at 1 April, because the previous fiscal year is closed to awards. */
-function rewindClock(context: DemoContext, dayCount: number): DemoContext {
-  const yearStart = getDayStart(
-    getFiscalYearFirstDate(getFiscalYearAt(context.clock.now())),
-  );
-  const time = getRelativeTime(context, -dayCount);
-  return fixClock(context, time < yearStart ? yearStart : time);
+// Visits lie an hour apart, so that the staff's review finds no impossible travel.
+const COURSE_START_HOUR = 9;
+const FAIR_HOUR = 11;
+const FIRST_STAMP_HOUR = 12;
+
+function fixClockToYesterday(context: DemoContext, hour: number): DemoContext {
+  return fixClock(context, getRelativeTime(context, -1, hour));
 }
 
 /** Returns the ids in the order of `courses`. */
@@ -55,13 +51,22 @@ async function walkCourse(
   walkerId: string,
   courseId: string,
 ): Promise<void> {
-  const {run} = await startRun(context, walkerId, courseId);
+  const {run} = await startRun(
+    fixClockToYesterday(context, COURSE_START_HOUR),
+    walkerId,
+    courseId,
+  );
   const passes = run.checkpoints.map((checkpoint, checkpointIndex) => ({
     ...buildFix(checkpoint),
     checkpointIndex,
     passedAt: run.startedAt,
   }));
-  await recordPasses(context, walkerId, run.id, passes);
+  await recordPasses(
+    fixClockToYesterday(context, COURSE_START_HOUR + 1),
+    walkerId,
+    run.id,
+    passes,
+  );
 }
 
 export async function loadWalks(context: DemoContext): Promise<void> {
@@ -75,11 +80,23 @@ export async function loadWalks(context: DemoContext): Promise<void> {
     buildVirtualCourses(context, imageIds),
   );
   const {fairId, spots} = await insertEvents(context, imageIds);
-  const yesterday = rewindClock(context, 1);
+  const yesterday = fixClockToYesterday(context, FAIR_HOUR);
+  // On 1 April, yesterday's fiscal year is closed to awards.
+  if (
+    getFiscalYearAt(yesterday.clock.now()) <
+    getFiscalYearAt(context.clock.now())
+  ) {
+    return;
+  }
 
   async function stampSpots(walkerId: string, visitedSpots: typeof spots) {
     for (const spot of visitedSpots) {
-      await stampSpot(yesterday, walkerId, spot.id, buildFix(spot));
+      await stampSpot(
+        fixClockToYesterday(context, FIRST_STAMP_HOUR + spot.sortOrder),
+        walkerId,
+        spot.id,
+        buildFix(spot),
+      );
     }
   }
 
@@ -100,7 +117,7 @@ export async function loadWalks(context: DemoContext): Promise<void> {
   // The first course, the fair and the first spot are left to do, all where the simulated phone starts.
   const [mainWalkerId] = context.walkerIds;
   await joinVirtualCourse(
-    rewindClock(context, 8),
+    fixClock(context, getRelativeTime(context, -8)),
     mainWalkerId,
     highwayCourseId,
   );

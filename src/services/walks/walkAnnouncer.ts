@@ -1,5 +1,5 @@
 import {MAX_RUN_HOURS} from '@michikusa/core/rules/courseRuns';
-import {AppState, Vibration} from 'react-native';
+import {AppState} from 'react-native';
 import {announceError, announceSuccess} from '../../components/feedback/toast';
 import {ACTIVE_WALK_PATH} from '../../navigation/walk/walkPaths';
 import type {AppRuntime} from '../../runtime/appRuntime';
@@ -37,7 +37,6 @@ export function createWalkAnnouncer({
         .map(checkpoint => checkpoint.name)
         .join(i18n.t('walk.listSeparator'));
       const count = listRemainingCheckpoints(walk).length;
-      Vibration.vibrate();
       announceProgress(
         walk,
         count > 0
