@@ -20,6 +20,14 @@ describe.each(Object.keys(CONTENT_KINDS))('%s', kind => {
     });
   });
 
+  test('refuses the help desk', async ({server}) => {
+    const {routes, input} = CONTENT_KINDS[kind];
+    const helpDesk = await server.createStaff('helpDesk');
+    await expect(
+      helpDesk.sendRequest(routes.create, {body: input}),
+    ).rejects.toMatchObject({code: 'forbidden'});
+  });
+
   test('accepts one of several edits of the same version', async ({server}) => {
     const client = await createContentClient(server, kind);
     const record = await client.create();

@@ -8,6 +8,7 @@ import {
 } from '../support/publishingRecords';
 import {grantPoints, insertRow} from '../support/records';
 import {test} from '../support/serverTest';
+import {buildFix, getBalance} from '../support/walkRecords';
 
 describe('surveys', () => {
   const OTHER_QUESTIONS = [{type: 'text', prompt: 'ご意見', isRequired: false}];
@@ -211,6 +212,34 @@ describe('events', () => {
 });
 
 describe('courses', () => {
+  test('a run finishes on the terms it started with, even after withdrawal', async ({
+    server,
+    walker,
+  }) => {
+    const courses = await createContentClient(server, 'courses');
+    const course = await courses.create();
+    const {run} = await walker.api.courses.startRun({params: {id: course.id}});
+    const [checkpoint] = course.checkpoints;
+    await courses.update(course, {
+      status: 'draft',
+      points: 99,
+      checkpoints: [{...checkpoint, lat: 36}, checkpoint],
+    });
+    await walker.api.courses.reportPasses({
+      params: {id: run.id},
+      body: {
+        passes: [
+          {
+            ...buildFix(checkpoint),
+            checkpointIndex: 0,
+            passedAt: server.clock.now().toISOString(),
+          },
+        ],
+      },
+    });
+    expect(await getBalance(walker)).toBe(course.points);
+  });
+
   test('milestones are stored in order of distance', async ({server}) => {
     const courses = await createContentClient(server, 'virtualCourses');
     const milestones = [2000, 500].map(atM => ({

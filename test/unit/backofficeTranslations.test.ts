@@ -98,3 +98,20 @@ test('every audit action is translated', () => {
   );
   expectTranslated(actions.map(action => `auditActions.${action}`));
 });
+
+test('every kind of content has its texts and audit actions', () => {
+  const kinds = findMatches(
+    readFiles('backoffice/src', /\.tsx$/),
+    /: ContentKind = \{\s*name: '(\w+)'/g,
+  );
+  expectTranslated(
+    kinds.flatMap(kind => [
+      ...['name', 'description', 'create', 'empty', 'usage'].map(
+        key => `resources.${kind}.${key}`,
+      ),
+      ...['create', 'update', 'delete'].map(
+        verb => `auditActions.${kind}.${verb}`,
+      ),
+    ]),
+  );
+});

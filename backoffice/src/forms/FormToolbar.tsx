@@ -38,6 +38,8 @@ export function FormToolbar({
         zIndex: 2,
         mt: 2,
         p: 1.5,
+        border: 1,
+        borderColor: 'divider',
         borderRadius: '32px',
       }}
     >

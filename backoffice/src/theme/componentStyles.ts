@@ -19,7 +19,7 @@ export function createComponentStyles({
     MuiCssBaseline: {
       styleOverrides: {
         // Keeps the focused field clear of a form's sticky toolbar.
-        html: {scrollPaddingBottom: 120},
+        html: {scrollPaddingBottom: 180},
         body: {
           backgroundImage: [
             `radial-gradient(640px 420px at 100% 0, ${alpha(palette.fills.lime, glowOpacity)}, transparent)`,
@@ -27,6 +27,7 @@ export function createComponentStyles({
           ].join(),
           backgroundRepeat: 'no-repeat',
           overflowWrap: 'break-word',
+          wordBreak: 'auto-phrase',
         },
         ':focus-visible': focusRing,
         'main:focus, h1:focus': {outline: 'none'},

@@ -21,7 +21,7 @@ export function createInputStyles({
           marginBottom: 6,
           fontSize: '0.875rem',
           fontWeight: 700,
-          '&, &.Mui-focused, &.Mui-disabled': {color: palette.text.primary},
+          '&:not(.Mui-error)': {color: palette.text.primary},
         },
       },
     },
@@ -41,7 +41,7 @@ export function createInputStyles({
         root: {
           borderRadius: FIELD_RADIUS,
           backgroundColor: palette.background.paper,
-          '&.Mui-focused .MuiOutlinedInput-notchedOutline': {
+          '&.Mui-focused:not(.Mui-error) .MuiOutlinedInput-notchedOutline': {
             borderColor: palette.secondary.main,
           },
           '&.Mui-disabled, fieldset:disabled &': {
@@ -65,6 +65,11 @@ export function createInputStyles({
           margin: '4px 0 6px',
           '&.Mui-disabled': {color: palette.text.secondary},
         },
+      },
+    },
+    RaRadioButtonGroupInput: {
+      styleOverrides: {
+        root: {'& .RaRadioButtonGroupInput-label': {transform: 'none'}},
       },
     },
     MuiSwitch: {defaultProps: {color: 'secondary'}},

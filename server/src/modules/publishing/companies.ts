@@ -2,29 +2,16 @@ import {
   staffCompanyRoutes,
   type CompanyDetail,
 } from '@michikusa/core/contract/staff/companies';
-import {UNAMBIGUOUS_ALPHABET} from '@michikusa/core/rules/typedText';
 import type {FastifyInstance} from 'fastify';
 import type {ServerContext} from '../../context';
 import type {Database} from '../../db/database';
 import {matchSearchText, selectPage} from '../../db/paging';
 import {addRoute} from '../../http/router';
-import {generateCode} from '../../security/secrets';
+import {generateUnusedJoinCode} from '../groups/joinCodes';
 import {addContentRoutes} from './addContentRoutes';
 import {createContentChanges} from './contentChanges';
 import type {ContentStore} from './contentStore';
 import {selectUsageCount} from './selectUsageCount';
-
-const JOIN_CODE_LENGTH = 6;
-
-async function generateUnusedJoinCode(db: Database): Promise<string> {
-  const joinCode = generateCode(UNAMBIGUOUS_ALPHABET, JOIN_CODE_LENGTH);
-  const holder = await db
-    .selectFrom('groups')
-    .select('id')
-    .where('joinCode', '=', joinCode)
-    .executeTakeFirst();
-  return holder ? generateUnusedJoinCode(db) : joinCode;
-}
 
 function selectCompanies(db: Database) {
   return db

@@ -5,7 +5,11 @@ import type {ServerContext} from '../../context';
 import type {DatabaseTransaction} from '../../db/database';
 import {addRoute} from '../../http/router';
 import {sendMessage} from '../../messaging/sendMessage';
-import {consumeRateLimit, type RateLimit} from '../../security/rateLimit';
+import {
+  consumeRateLimit,
+  getClientAddress,
+  type RateLimit,
+} from '../../security/rateLimit';
 import {hashToken} from '../../security/secrets';
 import {recordAuditEvent} from '../auditLog/recordAuditEvent';
 import {getMember, selectMembers} from './memberQueries';
@@ -56,7 +60,11 @@ export function registerStaffPasswordRoutes(
   const {db, clock} = context;
 
   addRoute(app, staffPasswordRoutes.requestReset, async ({body, request}) => {
-    await consumeRateLimit(context, REQUESTS_PER_ADDRESS, request.ip);
+    await consumeRateLimit(
+      context,
+      REQUESTS_PER_ADDRESS,
+      getClientAddress(request),
+    );
     await consumeRateLimit(context, RESETS_PER_ACCOUNT, body.email);
     const member = await selectMembers(db)
       .where('email', '=', body.email)
@@ -76,7 +84,11 @@ export function registerStaffPasswordRoutes(
   });
 
   addRoute(app, staffPasswordRoutes.setPassword, async ({body, request}) => {
-    await consumeRateLimit(context, REQUESTS_PER_ADDRESS, request.ip);
+    await consumeRateLimit(
+      context,
+      REQUESTS_PER_ADDRESS,
+      getClientAddress(request),
+    );
     const passwordHash = await hashPassword(body.newPassword);
     await db.transaction().execute(async trx => {
       const staffId = await consumePasswordLink(trx, body.token, clock.now());
@@ -93,7 +105,7 @@ export function registerStaffPasswordRoutes(
       await verifyCredentials(
         context,
         {email, password: body.currentPassword},
-        request.ip,
+        getClientAddress(request),
       );
       const change = {
         staffId: staff.id,

@@ -4,7 +4,11 @@ import type {FastifyInstance} from 'fastify';
 import type {ServerContext} from '../../context';
 import {addRoute} from '../../http/router';
 import {sendMessage} from '../../messaging/sendMessage';
-import {consumeRateLimit, type RateLimit} from '../../security/rateLimit';
+import {
+  consumeRateLimit,
+  getClientAddress,
+  type RateLimit,
+} from '../../security/rateLimit';
 import {recordAuditEvent} from '../auditLog/recordAuditEvent';
 import {consumeSignInCode, issueSignInCode} from '../signIn/codes';
 import {buildStaffCodeMessage} from './messages';
@@ -41,7 +45,11 @@ export function registerStaffSessionRoutes(
   } as const;
 
   addRoute(app, staffSessionRoutes.requestCode, async ({body, request}) => {
-    const staff = await verifyCredentials(context, body, request.ip);
+    const staff = await verifyCredentials(
+      context,
+      body,
+      getClientAddress(request),
+    );
     await consumeRateLimit(context, DAILY_CODES_PER_ACCOUNT, staff.id);
     const code = await issueSignInCode(context, getCodeKey(staff.id));
     const message = buildStaffCodeMessage(code, body.language);
@@ -53,7 +61,11 @@ export function registerStaffSessionRoutes(
     app,
     staffSessionRoutes.createSession,
     async ({body, request, reply}) => {
-      const staff = await verifyCredentials(context, body, request.ip);
+      const staff = await verifyCredentials(
+        context,
+        body,
+        getClientAddress(request),
+      );
       await consumeSignInCode(context, getCodeKey(staff.id), body.code);
       await recordAuditEvent(
         db,

@@ -122,13 +122,13 @@ export function CourseMapCard() {
             {translate('publishing.course.lineTooShort')}
           </FormHelperText>
         )}
+        <PinList pinList={pinList} itemLabel="publishing.course.checkpoint" />
         <NumericInput
           source="lengthM"
           label="fields.lengthM"
           helperText="publishing.course.lengthHint"
           isRequired
         />
-        <PinList pinList={pinList} itemLabel="publishing.course.checkpoint" />
       </Stack>
     </SectionCard>
   );
