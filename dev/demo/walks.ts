@@ -102,7 +102,7 @@ export async function loadWalks(context: DemoContext): Promise<void> {
 
   async function loadParticipant(walkerId: string, index: number) {
     await walkCourse(
-      yesterday,
+      context,
       walkerId,
       pickItem([townCourseId, riverCourseId], 'course', index),
     );
@@ -121,7 +121,7 @@ export async function loadWalks(context: DemoContext): Promise<void> {
     mainWalkerId,
     highwayCourseId,
   );
-  await walkCourse(yesterday, mainWalkerId, riverCourseId);
+  await walkCourse(context, mainWalkerId, riverCourseId);
   await stampSpots(mainWalkerId, [spots[1], spots[2], spots[4], spots[7]]);
 
   await Promise.all(
