@@ -5,6 +5,7 @@ import {
   listDates,
   toJapanDate,
 } from '@michikusa/core/rules/calendar';
+import {sql} from 'kysely';
 import {stampSpot} from '../../server/src/modules/events/stampSpot';
 import {adjustPoints} from '../../server/src/modules/helpDesk/adjustPoints';
 import {correctSteps} from '../../server/src/modules/helpDesk/correctSteps';
@@ -107,6 +108,15 @@ async function loadStepCases(
     {staffId, walkerId: duplicateId},
     '同じ方の2つ目のアカウントと電話で確認したため',
   );
+}
+
+/** Walks are loaded at a fixed instant, which the review scan would flag as impossible travel. */
+async function spreadCheckInTimes({db}: DemoContext): Promise<void> {
+  await sql`
+    update course_runs set started_at = ended_at - interval '1 hour'
+    where course_type = 'real' and started_at = ended_at;
+    update stamps set created_at = created_at + sort_order * interval '20 minutes'
+    from rally_spots where rally_spots.id = spot_id`.execute(db);
 }
 
 /** Stamps the westernmost and easternmost spots of running rallies within seconds. */
@@ -214,5 +224,6 @@ export async function loadHelpDeskCases(
   await loadStepCases(context, walkerIds.splice(0, 5));
   await loadNameCases(context, walkerIds.splice(0, 5));
   await loadRecoveryCases(context, walkerIds.splice(0, 3));
+  await spreadCheckInTimes(context);
   await loadTravelCase(context, walkerIds);
 }
