@@ -28,9 +28,14 @@ export function MyEntriesScreen() {
       onRefresh={entriesQuery.refetch}
       items={entriesQuery.data}
       getItemKey={reward => reward.id}
-      renderItem={({id, title, imageUrl, drawAt, entry}) => (
+      renderItem={({id, title, imageUrl, drawAt, status, entry}) => (
         <Card
-          onPress={() => navigation.navigate('RewardDetail', {rewardId: id})}
+          onPress={() =>
+            navigation.navigate(
+              status === 'drawn' ? 'DrawResult' : 'RewardDetail',
+              {rewardId: id},
+            )
+          }
         >
           <View className="flex-row flex-wrap items-center gap-3">
             <CoverImage

@@ -74,7 +74,22 @@ export function RewardDetailScreen({route}: ScreenProps<'RewardDetail'>) {
                   {t('give.entries.yours')}
                 </AppText>
                 <EntryDetails entry={reward.entry} />
+                {reward.status === 'drawn' && (
+                  <PillButton
+                    label={t('draws.result.open')}
+                    onPress={() =>
+                      navigation.navigate('DrawResult', {rewardId})
+                    }
+                  />
+                )}
               </Card>
+            )}
+            {reward.status === 'drawn' && (
+              <PillButton
+                variant="outline"
+                label={t('draws.record.open')}
+                onPress={() => navigation.navigate('DrawRecord', {rewardId})}
+              />
             )}
             <Card>
               <AppText>{reward.description}</AppText>

@@ -37,11 +37,11 @@ const drawDetailSchema = drawListItemSchema.extend({
 });
 export type DrawDetail = z.infer<typeof drawDetailSchema>;
 
-const drawQuerySchema = createListQuerySchema([
-  'drawAt',
-  'title',
-  'entrantCount',
-]).extend({status: z.enum(REWARD_STATUSES).optional()});
+// `priority` puts what waits for staff first, here and in the list of prizes.
+const drawQuerySchema = createListQuerySchema(
+  ['priority', 'drawAt', 'title', 'entrantCount'],
+  'asc',
+).extend({status: z.enum(REWARD_STATUSES).optional()});
 export type DrawQuery = z.infer<typeof drawQuerySchema>;
 
 const entrantSchema = z.object({
@@ -73,13 +73,10 @@ const staffPrizeSchema = prizeSchema.extend({
 });
 export type StaffPrize = z.infer<typeof staffPrizeSchema>;
 
-const prizeQuerySchema = createListQuerySchema([
-  'lastClaimDate',
-  'title',
-  'entryNumber',
-  'claimedAt',
-  'dispatchedAt',
-]).extend({
+const prizeQuerySchema = createListQuerySchema(
+  ['priority', 'title', 'entryNumber'],
+  'asc',
+).extend({
   rewardId: idSchema.optional(),
   status: z.enum(PRIZE_STATUSES).optional(),
 });
@@ -155,12 +152,12 @@ export const staffPrizeRoutes = defineRoutes({
     response: deliverySchema,
   },
   exportCsv: {
-    method: 'GET',
+    method: 'POST',
     path: '/v1/staff/prizes/export',
     summary:
       'The addresses of prizes awaiting dispatch, as CSV. Audits and locks each address',
     access: HELP_DESK_ROLES,
-    query: prizeQuerySchema
+    body: prizeQuerySchema
       .pick({q: true, rewardId: true})
       .extend({language: languageSchema.default('ja')}),
   },

@@ -27,36 +27,58 @@ function selectDraws(db: Database, now: Date) {
       'entrantCount',
       'seed',
       buildRewardStatusSql(now).as('status'),
-      sql<number>`(select coalesce(sum(tickets), 0) from reward_entrants where reward_id = rewards.id)`.as(
-        'ticketCount',
-      ),
     ])
     .where('publishAt', '<=', now);
 }
 
 type DrawRow = InferResult<ReturnType<typeof selectDraws>>[number];
 
-function toDrawListItem({seed, drawAt, ...row}: DrawRow): DrawListItem {
-  return {...row, drawAt: drawAt.toISOString(), seedHash: hashDrawSeed(seed)};
+// A separate query, so that only the rewards on the page have their tickets summed.
+async function toDrawListItems(
+  db: Database,
+  rows: DrawRow[],
+): Promise<DrawListItem[]> {
+  const sums = await db
+    .selectFrom('rewardEntrants')
+    .select(eb => ['rewardId', eb.fn.sum<number>('tickets').as('ticketCount')])
+    .where(eb =>
+      eb('rewardId', '=', eb.fn.any(eb.val(rows.map(row => row.id)))),
+    )
+    .groupBy('rewardId')
+    .execute();
+  return rows.map(({seed, drawAt, ...row}) => ({
+    ...row,
+    drawAt: drawAt.toISOString(),
+    seedHash: hashDrawSeed(seed),
+    ticketCount: sums.find(sum => sum.rewardId === row.id)?.ticketCount ?? 0,
+  }));
 }
 
 export async function listDraws(db: Database, query: DrawQuery, now: Date) {
-  let draws = selectDraws(db, now).where(matchSearchText(['title'], query.q));
+  const priority = sql<number>`row_number() over (order by
+    array_position(array['closed', 'open'], ${buildRewardStatusSql(now)}),
+    abs(extract(epoch from draw_at - ${now})), id
+  )`;
+  let draws = selectDraws(db, now)
+    .select(priority.as('priority'))
+    .where(matchSearchText(['title'], query.q));
   if (query.status) {
     draws = draws.where(buildRewardStatusSql(now), '=', query.status);
   }
   const {items, total} = await selectPage(db, draws, query);
-  return {items: items.map(toDrawListItem), total};
+  return {items: await toDrawListItems(db, items), total};
 }
 
 export async function getDrawDetail(
   context: ServerContext,
   rewardId: string,
 ): Promise<DrawDetail> {
-  const row = await selectDraws(context.db, context.clock.now())
+  const {db, clock} = context;
+  const rows = await selectDraws(db, clock.now())
     .where('id', '=', rewardId)
-    .executeTakeFirst();
-  const draw = toDrawListItem(requireFound(row, `Reward ${rewardId}`));
+    .execute();
+  const [item] = await toDrawListItems(db, rows);
+  const draw = requireFound(item, `Reward ${rewardId}`);
   const isDrawn = draw.status === 'drawn';
   return {
     ...draw,

@@ -31,6 +31,10 @@ export function selectMatchingPrizes(
 
 export async function listPrizes(db: Database, query: PrizeQuery, now: Date) {
   const prizes = selectMatchingPrizes(db, query, now).select([
+    sql<number>`row_number() over (order by
+      array_position(array['claimed', 'unclaimed'], prizes.status::text),
+      draw_at desc, prizes.reward_id, prizes.entry_number
+    )`.as('priority'),
     sql<boolean>`notified_at is not null`.as('isNotified'),
     sql<boolean>`address is not null`.as('hasAddress'),
     sql<StaffPrize['accountStatus']>`case

@@ -56,8 +56,8 @@ export function registerStaffDrawRoutes(
     );
     return delivery;
   });
-  addRoute(app, staffPrizeRoutes.exportCsv, async ({staff, query, reply}) =>
-    sendCsv(reply, await exportDispatchList(context, staff.id, query)),
+  addRoute(app, staffPrizeRoutes.exportCsv, async ({staff, body, reply}) =>
+    sendCsv(reply, await exportDispatchList(context, staff.id, body)),
   );
   addRoute(app, staffPrizeRoutes.dispatch, async ({staff, body}) => {
     await dispatchPrizes(context, staff.id, body);

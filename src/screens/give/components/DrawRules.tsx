@@ -10,8 +10,10 @@ import {AppText} from '../../../components/AppText';
 import {Card} from '../../../components/cards/Card';
 import {ListRow} from '../../../components/cards/ListRow';
 import {Section} from '../../../components/layout/Section';
+import {formatHash} from '../../../utils/helpers/formatHash';
 import {useCity} from '../../../utils/hooks/city/useCity';
 import {useLocalizedName} from '../../../utils/hooks/city/useLocalizedName';
+import {SelectableValue} from '../../draws/components/SelectableValue';
 import {DetailRow} from './DetailRow';
 
 const RULES = [
@@ -19,11 +21,6 @@ const RULES = [
   {name: 'chances', icon: Ticket},
   {name: 'notification', icon: Notification},
 ] as const;
-
-/** Splits a hash into groups of eight characters, so that it wraps and can be compared by eye. */
-function formatHash(hash: string): string {
-  return hash.replace(/(.{8})(?=.)/g, '$1 ');
-}
 
 export function DrawRules({seedHash}: {seedHash: string}) {
   const {t} = useTranslation();
@@ -59,12 +56,11 @@ export function DrawRules({seedHash}: {seedHash: string}) {
         <AppText tone="secondary">
           {t('give.rules.fairnessExplanation')}
         </AppText>
-        <View className="gap-1 rounded-2xl bg-subtle p-3 dark:bg-subtle-dark">
-          <AppText variant="label">{t('give.rules.seedHash')}</AppText>
-          <AppText testID="seed-hash" variant="caption" selectable>
-            {formatHash(seedHash)}
-          </AppText>
-        </View>
+        <SelectableValue
+          testID="seed-hash"
+          label={t('give.rules.seedHash')}
+          value={formatHash(seedHash)}
+        />
       </Card>
     </Section>
   );

@@ -1,0 +1,61 @@
+import {REWARD_STATUSES} from '@michikusa/core/contract/rewards';
+import type {DrawListItem} from '@michikusa/core/contract/staff/draws';
+import {DataTable} from 'react-admin';
+import {ChoiceInput} from '../../forms/ChoiceInput';
+import {JapanDateTimeField} from '../../lists/JapanDateTimeField';
+import {ListPage} from '../../lists/ListPage';
+import {RecordLinkField} from '../../lists/RecordLinkField';
+import {SearchFilter} from '../../lists/SearchFilter';
+import {DrawStatusChip} from './statusChips';
+
+const STATUS_CHOICES = REWARD_STATUSES.map(id => ({
+  id,
+  name: `publishing.reward.statuses.${id}`,
+}));
+
+export function DrawListPage() {
+  return (
+    <ListPage
+      title="resources.draws.name"
+      description="draws.listDescription"
+      emptyMessage="draws.empty"
+      sort={{field: 'priority', order: 'ASC'}}
+      filters={
+        <>
+          <SearchFilter />
+          <ChoiceInput
+            source="status"
+            label="draws.status"
+            choices={STATUS_CHOICES}
+            emptyLabel="common.all"
+          />
+        </>
+      }
+    >
+      <DataTable.Col source="title" label="draws.reward">
+        <RecordLinkField source="title" page="show" />
+      </DataTable.Col>
+      <DataTable.Col<DrawListItem>
+        source="priority"
+        label="draws.status"
+        render={draw => <DrawStatusChip status={draw.status} />}
+      />
+      <DataTable.Col
+        source="drawAt"
+        label="fields.drawAt"
+        field={JapanDateTimeField}
+      />
+      <DataTable.NumberCol source="entrantCount" label="draws.entrantCount" />
+      <DataTable.NumberCol
+        source="ticketCount"
+        label="draws.tickets"
+        disableSort
+      />
+      <DataTable.NumberCol
+        source="winnerCount"
+        label="fields.winnerCount"
+        disableSort
+      />
+    </ListPage>
+  );
+}
