@@ -18,6 +18,74 @@ function restrictImports(files, directories) {
   };
 }
 
+const PHONE_RUNTIME_MESSAGE =
+  'Missing or incomplete in Hermes or React Native, although browsers and Jest have it.';
+const NON_PORTABLE_GLOBALS = [
+  'Buffer',
+  'TextDecoder',
+  'URL',
+  'URLSearchParams',
+  'crypto',
+  'document',
+  'localStorage',
+  'location',
+  'navigator',
+  'structuredClone',
+  'window',
+];
+const NON_PORTABLE_METHODS = [
+  'findLast',
+  'findLastIndex',
+  'isWellFormed',
+  'toLocaleDateString',
+  'toLocaleString',
+  'toLocaleTimeString',
+  'toReversed',
+  'toSorted',
+  'toSpliced',
+  'toWellFormed',
+];
+const NON_PORTABLE_STATIC_MEMBERS = [
+  'Array.fromAsync',
+  'Intl.DateTimeFormat',
+  'Intl.DisplayNames',
+  'Intl.ListFormat',
+  'Intl.Locale',
+  'Intl.RelativeTimeFormat',
+  'Intl.Segmenter',
+  'Map.groupBy',
+  'Object.groupBy',
+];
+
+const phoneRuntimeRules = {
+  'no-restricted-globals': [
+    'error',
+    ...NON_PORTABLE_GLOBALS.map(name => ({
+      name,
+      message: PHONE_RUNTIME_MESSAGE,
+    })),
+  ],
+  'no-restricted-properties': [
+    'error',
+    ...NON_PORTABLE_METHODS.map(property => ({
+      property,
+      message: PHONE_RUNTIME_MESSAGE,
+    })),
+    ...NON_PORTABLE_STATIC_MEMBERS.map(member => {
+      const [object, property] = member.split('.');
+      return {object, property, message: PHONE_RUNTIME_MESSAGE};
+    }),
+  ],
+  '@typescript-eslint/no-restricted-imports': [
+    'error',
+    {
+      name: 'react-native-gifted-charts',
+      message:
+        'Import dist/<Chart>. Metro resolves the root to the unpatched src/, which throws without a native gradient package.',
+    },
+  ],
+};
+
 export default defineConfig(
   globalIgnores([
     '**/dist/',
@@ -70,6 +138,10 @@ export default defineConfig(
         },
       ],
     },
+  },
+  {
+    files: ['App.tsx', '{src,device,core/src}/**/*.{ts,tsx}'],
+    rules: phoneRuntimeRules,
   },
   restrictImports(['index.js', 'device/**'], ['server', 'backoffice']),
   restrictImports(['App.tsx', 'src/**'], ['device', 'server', 'backoffice']),

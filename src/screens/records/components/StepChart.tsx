@@ -1,7 +1,7 @@
 import {HUE_RAMPS} from '@michikusa/core/brand/palette';
 import {useTranslation} from 'react-i18next';
 import {View} from 'react-native';
-import {BarChart} from 'react-native-gifted-charts';
+import {BarChart} from 'react-native-gifted-charts/dist/BarChart';
 import {AppText} from '../../../components/AppText';
 import type {PeriodSummary} from '../../../utils/helpers/historyDays';
 import type {BarUnit} from '../../../utils/helpers/historyPages';

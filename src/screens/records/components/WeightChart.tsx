@@ -3,7 +3,7 @@ import type {DateRange} from '@michikusa/core/contract/stepHistory';
 import {addDays, countDaysBetween} from '@michikusa/core/rules/calendar';
 import {useTranslation} from 'react-i18next';
 import {View} from 'react-native';
-import {LineChart} from 'react-native-gifted-charts';
+import {LineChart} from 'react-native-gifted-charts/dist/LineChart';
 import {AppText} from '../../../components/AppText';
 import type {LoggedWeight} from '../../../utils/helpers/weightLog';
 import {useTheme} from '../../../utils/hooks/common/useTheme';
