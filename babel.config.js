@@ -1,6 +1,8 @@
 const {dependencies} = require('./package.json');
 
 module.exports = {
+  // Both shorten what Babel emits for every module and class.
+  assumptions: {enumerableModuleMeta: true, noClassCalls: true},
   presets: [
     [
       'module:@react-native/babel-preset',

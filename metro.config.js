@@ -17,6 +17,16 @@ function buildDirectoryPattern(directory) {
   return new RegExp(`^${prefix.replace(/[\\^$.*+?()[\]{}|]/g, '\\$&')}`);
 }
 
+// The zod resolver requires react-hook-form, which would add its CommonJS build beside the ES one.
+function resolveRequest(context, moduleName, platform) {
+  const isESMImport = context.isESMImport || moduleName === 'react-hook-form';
+  return context.resolveRequest(
+    {...context, isESMImport},
+    moduleName,
+    platform,
+  );
+}
+
 const defaultConfig = getDefaultConfig(__dirname);
 const {minifierConfig} = defaultConfig.transformer;
 
@@ -25,7 +35,10 @@ const config = mergeConfig(defaultConfig, {
   cacheVersion: ['babel.config.js', 'metro.config.js']
     .map(file => fs.readFileSync(path.join(__dirname, file), 'utf8'))
     .join(),
-  resolver: {blockList: BLOCKED_DIRECTORIES.map(buildDirectoryPattern)},
+  resolver: {
+    blockList: BLOCKED_DIRECTORIES.map(buildDirectoryPattern),
+    resolveRequest,
+  },
   transformer: {
     minifierConfig: {
       ...minifierConfig,
