@@ -5,6 +5,7 @@ import {
   SafeAreaProvider,
 } from 'react-native-safe-area-context';
 import {ToastHost} from './src/components/feedback/ToastHost';
+import {ThemedStatusBar} from './src/components/layout/ThemedStatusBar';
 import {AppNavigator} from './src/navigation/AppNavigator';
 import type {RuntimeLoader} from './src/runtime/appRuntime';
 import {RuntimeProvider} from './src/runtime/RuntimeProvider';
@@ -15,6 +16,7 @@ export default function App({loadRuntime}: {loadRuntime: RuntimeLoader}) {
   return (
     <GestureHandlerRootView>
       <SafeAreaProvider initialMetrics={initialWindowMetrics}>
+        <ThemedStatusBar />
         <RecoveryBoundary>
           <RuntimeProvider loadRuntime={loadRuntime}>
             <SupportGate>

@@ -1,8 +1,10 @@
+const {fontScale, platformSelect} = require('nativewind/theme');
 const defaultTheme = require('tailwindcss/defaultTheme');
+const plugin = require('tailwindcss/plugin');
 const {HUE_RAMPS, NEUTRAL_COLORS} = require('./core/src/brand/palette');
 const {FONT_FAMILIES} = require('./src/constants/fonts');
 
-// The system's text size scales text alone, so only font sizes are in rem.
+// The system's text size scales text alone, so only font sizes and flex bases are in rem.
 const spacingInPixels = Object.fromEntries(
   Object.entries(defaultTheme.spacing).map(([name, value]) => [
     name,
@@ -10,13 +12,28 @@ const spacingInPixels = Object.fromEntries(
   ]),
 );
 
+// A phone's rem is constant, so a basis needs the font scale for its row to wrap when text is large.
+function scaleWithText(length) {
+  return length.endsWith('rem')
+    ? platformSelect({web: length, default: fontScale(parseFloat(length) * 16)})
+    : length;
+}
+
+const flexBasisPlugin = plugin(({matchUtilities, theme}) =>
+  matchUtilities(
+    {basis: length => ({flexBasis: scaleWithText(length)})},
+    {values: theme('flexBasis')},
+  ),
+);
+
 /** @type {import('tailwindcss').Config} */
 module.exports = {
   content: ['./App.tsx', './{src,device}/**/*.{ts,tsx}'],
   presets: [require('nativewind/preset')],
   darkMode: 'class',
+  plugins: [flexBasisPlugin],
   // Each weight is a font file of its own, so `font-bold` selects a family.
-  corePlugins: {fontWeight: false},
+  corePlugins: {fontWeight: false, flexBasis: false},
   theme: {
     colors: {transparent: 'transparent', ...NEUTRAL_COLORS, ...HUE_RAMPS},
     spacing: spacingInPixels,

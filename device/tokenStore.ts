@@ -2,8 +2,10 @@ import {Platform} from 'react-native';
 import EncryptedStorage from 'react-native-encrypted-storage';
 import type {KeyValueStorage} from '../src/ports/keyValueStorage';
 import type {TokenStore} from '../src/ports/tokenStore';
-import {SECURE_TOKEN_KEY} from '../src/store/storageRegistry';
-import {DEVICE_STORAGE_KEYS} from './storageKeys';
+import {
+  DEVICE_STORAGE_KEYS,
+  SECURE_TOKEN_KEY,
+} from '../src/store/storageRegistry';
 
 /** `errSecDecode`. Other keychain errors, such as a locked phone's, are temporary. */
 const KEYCHAIN_DECODE_ERROR = '-26275';

@@ -26,7 +26,7 @@ export function createWebpackConfig(
     infrastructureLogging: {level: 'error'},
     resolve: {
       alias: {'react-native$': 'react-native-web'},
-      // `.web.js` is for libraries. Our own source has no platform-specific files.
+      // `.web.js` is for libraries. Our platform-specific files are in device/, which this build does not import.
       extensions: ['.web.js', '.tsx', '.ts', '.js', '.json'],
     },
     module: {

@@ -11,7 +11,7 @@ import type {
   LocationAccess,
   LocationSource,
 } from '../../src/ports/locationSource';
-import {DEVICE_STORAGE_KEYS} from '../storageKeys';
+import {DEVICE_STORAGE_KEYS} from '../../src/store/storageRegistry';
 
 type LocationPermission = Pick<LocationSource, 'getAccess' | 'requestAccess'>;
 

@@ -2,7 +2,7 @@ import notifee, {AuthorizationStatus, TriggerType} from '@notifee/react-native';
 import {Platform} from 'react-native';
 import type {KeyValueStorage} from '../../src/ports/keyValueStorage';
 import type {NotificationAccess, Notifier} from '../../src/ports/notifier';
-import {DEVICE_STORAGE_KEYS} from '../storageKeys';
+import {DEVICE_STORAGE_KEYS} from '../../src/store/storageRegistry';
 import {prepareNotification} from './prepareNotification';
 import type {NotificationPresses} from './presses';
 

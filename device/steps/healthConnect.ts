@@ -9,7 +9,7 @@ import {
 } from 'react-native-health-connect';
 import type {KeyValueStorage} from '../../src/ports/keyValueStorage';
 import type {HealthAccess} from '../../src/ports/stepSource';
-import {DEVICE_STORAGE_KEYS} from '../storageKeys';
+import {DEVICE_STORAGE_KEYS} from '../../src/store/storageRegistry';
 import {readHealthConnectTotals} from './healthConnectTotals';
 import type {StepProvider} from './stepProvider';
 

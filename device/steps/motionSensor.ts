@@ -9,8 +9,8 @@ import {Linking} from 'react-native';
 import {check, PERMISSIONS, request} from 'react-native-permissions';
 import type {KeyValueStorage} from '../../src/ports/keyValueStorage';
 import type {DailyStepTotal, HealthAccess} from '../../src/ports/stepSource';
+import {DEVICE_STORAGE_KEYS} from '../../src/store/storageRegistry';
 import StepRecorder from '../specs/NativeStepRecorder';
-import {DEVICE_STORAGE_KEYS} from '../storageKeys';
 import {getDayRange} from './dayRange';
 import type {StepProvider} from './stepProvider';
 

@@ -1,5 +1,6 @@
 import {useState} from 'react';
 import {Pressable, ScrollView, View, type LayoutRectangle} from 'react-native';
+import {TAB_ROLE} from '../constants/accessibility';
 import {AppText} from './AppText';
 import {SlidingIndicator} from './layout/SlidingIndicator';
 
@@ -23,6 +24,7 @@ export function TopTabs<Value extends string>({
   return (
     <ScrollView
       horizontal
+      keyboardShouldPersistTaps="handled"
       showsHorizontalScrollIndicator={false}
       className="shrink-0 grow-0"
       contentContainerClassName="grow"
@@ -34,7 +36,7 @@ export function TopTabs<Value extends string>({
         {tabs.map(({value, label}) => (
           <Pressable
             key={value}
-            role="tab"
+            role={TAB_ROLE}
             aria-selected={value === selectedValue}
             onPress={() => onSelect(value)}
             onLayout={({nativeEvent}) =>

@@ -1,7 +1,6 @@
 import {NavigationContainer} from '@react-navigation/native';
 import {createNativeStackNavigator} from '@react-navigation/native-stack';
 import type {ComponentType} from 'react';
-import {StatusBar} from 'react-native';
 import {useStore} from 'zustand';
 import {WalkerTasks} from '../runtime/WalkerTasks';
 import {LegalTextScreen} from '../screens/legal/LegalTextScreen';
@@ -9,13 +8,13 @@ import type {SessionState} from '../store/session';
 import {useRuntime} from '../utils/hooks/common/useRuntime';
 import {useTheme} from '../utils/hooks/common/useTheme';
 import {AUTH_SCREENS} from './auth/authScreens';
-import {LINKING} from './linking';
 import {buildNavigationTheme} from './navigationTheme';
 import {
   PERMISSION_SCREENS,
   REGISTRATION_SCREENS,
 } from './onboarding/onboardingScreens';
 import {TabNavigator} from './tabs/TabNavigator';
+import {useDeferredLinking} from './useDeferredLinking';
 import {WALKER_SCREENS} from './walkerScreens';
 
 const Stack = createNativeStackNavigator();
@@ -27,6 +26,8 @@ export const SCREENS_BY_STAGE = {
   permissions: PERMISSION_SCREENS,
   ready: {Tabs: {component: TabNavigator}, ...WALKER_SCREENS},
 };
+
+export const SHARED_SCREENS = {LegalText: {component: LegalTextScreen}};
 
 function getStage(session: SessionState): keyof typeof SCREENS_BY_STAGE {
   if (!session.walkerId) {
@@ -41,18 +42,15 @@ function getStage(session: SessionState): keyof typeof SCREENS_BY_STAGE {
 export function AppNavigator() {
   const theme = useTheme();
   const stage = useStore(useRuntime().stores.session, getStage);
-  const screens = {
-    ...SCREENS_BY_STAGE[stage],
-    LegalText: {component: LegalTextScreen},
-  };
+  const linking = useDeferredLinking(stage === 'ready');
+  const screens = {...SCREENS_BY_STAGE[stage], ...SHARED_SCREENS};
 
   return (
     <NavigationContainer
-      linking={LINKING}
+      linking={linking}
       theme={buildNavigationTheme(theme)}
       documentTitle={{enabled: false}}
     >
-      <StatusBar barStyle={theme.isDark ? 'light-content' : 'dark-content'} />
       <Stack.Navigator screenOptions={{headerShown: false}}>
         {Object.entries(screens).map(([name, {component}]) => (
           // Each area's `ScreenTable` has checked the component against its params.

@@ -1,6 +1,7 @@
 import {useWalkTracking} from '../utils/hooks/courses/useWalkTracking';
 import {useExpiryReminders} from '../utils/hooks/expiry/useExpiryReminders';
 import {useNoticeNotifications} from '../utils/hooks/notices/useNoticeNotifications';
+import {useMessageLanguageSync} from '../utils/hooks/profile/useMessageLanguageSync';
 import {useAutomaticSync} from '../utils/hooks/sync/useAutomaticSync';
 
 /** Work that continues on every screen for as long as a walker is signed in. */
@@ -9,5 +10,6 @@ export function WalkerTasks() {
   useNoticeNotifications();
   useWalkTracking();
   useExpiryReminders();
+  useMessageLanguageSync();
   return null;
 }

@@ -67,6 +67,16 @@ export function findPendingRequest(
   return records.find(record => record.walkerId === walkerId)?.request;
 }
 
+export function discardPendingRequest(
+  store: AppStores['pendingRequests'],
+  walkerId: string,
+): Promise<void> {
+  const {records} = store.getState();
+  return store.saveState({
+    records: records.filter(record => record.walkerId !== walkerId),
+  });
+}
+
 async function sendSpendingRequest(
   api: Api,
   request: SpendingRequest,

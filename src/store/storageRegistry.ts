@@ -1,4 +1,5 @@
 import {activeWalkStateSchema} from './activeWalk';
+import {messageLanguageStateSchema} from './messageLanguage';
 import {notifiedNoticesStateSchema} from './notifiedNotices';
 import {pendingRequestsStateSchema} from './pendingRequests';
 import {preferencesStateSchema} from './preferences';
@@ -12,6 +13,18 @@ export const SECURE_TOKEN_KEY = 'michikusa.token';
 
 /** Cached server replies. Wiped at sign-out. */
 export const QUERY_CACHE_KEY = 'michikusa.queryCache';
+
+/** The keys of the adapters in device/. They describe the phone and hold nothing about a walker. */
+export const DEVICE_STORAGE_KEYS = {
+  tokenMarker: 'michikusa.device.tokenMarker',
+  healthConnectRefusalCount: 'michikusa.device.healthConnectRefusalCount',
+  healthConnectMissedDate: 'michikusa.device.healthConnectMissedDate',
+  motionSensorMissedDate: 'michikusa.device.motionSensorMissedDate',
+  // Android reports a permission that was never requested as denied, so the last result is stored.
+  motionPermissionResult: 'michikusa.device.motionPermissionResult',
+  locationPermissionResult: 'michikusa.device.locationPermissionResult',
+  notificationPermissionResult: 'michikusa.device.notificationPermissionResult',
+} as const;
 
 export const STORAGE_REGISTRY = {
   preferences: {
@@ -29,6 +42,12 @@ export const STORAGE_REGISTRY = {
   session: {
     key: 'michikusa.session',
     schema: sessionStateSchema,
+    scope: 'account',
+    migrations: [],
+  },
+  messageLanguage: {
+    key: 'michikusa.messageLanguage',
+    schema: messageLanguageStateSchema,
     scope: 'account',
     migrations: [],
   },

@@ -1,5 +1,5 @@
 import type {Icon} from 'iconsax-react-nativejs';
-import {Pressable, View} from 'react-native';
+import {Keyboard, Pressable, View} from 'react-native';
 import {AppIcon} from '../AppIcon';
 import {AppText} from '../AppText';
 import {BusyDots} from '../feedback/BusyDots';
@@ -39,13 +39,20 @@ export function PillButton({
   className = '',
 }: PillButtonProps) {
   const {className: variantClass, tone} = VARIANTS[variant];
+
+  // An open keyboard would cover the action's result, or the next screen's footer.
+  function handlePress() {
+    Keyboard.dismiss();
+    onPress();
+  }
+
   return (
     <Pressable
       role="button"
       aria-label={accessibilityLabel}
       aria-busy={isBusy}
       disabled={isDisabled || isBusy}
-      onPress={() => onPress()}
+      onPress={handlePress}
       className={`min-h-12 max-w-full justify-center rounded-4xl px-5 py-2 active:opacity-60 ${variantClass} ${isDisabled ? 'opacity-40' : ''} ${className}`}
     >
       <View

@@ -30,7 +30,7 @@ export function StatusTile({
     <Card
       isUrgent={isUrgent}
       onPress={onPress}
-      className="min-h-[125px] grow basis-[8rem] justify-between gap-2"
+      className="min-h-[125px] shrink grow basis-[8rem] justify-between gap-2"
     >
       <IconDisc icon={icon} hue={hue} />
       <View>

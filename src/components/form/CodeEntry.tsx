@@ -2,7 +2,10 @@ import {normalizeCode} from '@michikusa/core/rules/typedText';
 import {useState} from 'react';
 import {TextInput, View, type TextInputProps} from 'react-native';
 import {AppText} from '../AppText';
+import {ALPHANUMERIC_CODE_PROPS} from './codeInputProps';
 import {getInputBorderClass} from './inputBorder';
+
+const NON_ASCII_CHARACTER = /[^ -~]/;
 
 const CHARACTER_SETS = {
   digits: {
@@ -11,11 +14,7 @@ const CHARACTER_SETS = {
   },
   alphanumeric: {
     excluded: /[^0-9A-Z]/g,
-    inputProps: {
-      keyboardType: 'ascii-capable',
-      autoCapitalize: 'characters',
-      autoComplete: 'off',
-    },
+    inputProps: ALPHANUMERIC_CODE_PROPS,
   },
 } satisfies Record<string, {excluded: RegExp; inputProps: TextInputProps}>;
 
@@ -40,11 +39,20 @@ export function CodeEntry({
   isInvalid = false,
 }: CodeEntryProps) {
   const [isFocused, setIsFocused] = useState(false);
+  const [typedText, setTypedText] = useState(value);
   const {excluded, inputProps} = CHARACTER_SETS[characterSet];
   const activeIndex = Math.min(value.length, length - 1);
 
+  function extractCode(text: string): string {
+    return normalizeCode(text).replace(excluded, '').slice(0, length);
+  }
+
   function handleTextChange(text: string) {
-    const code = normalizeCode(text).replace(excluded, '').slice(0, length);
+    const code = extractCode(text);
+    // Rewriting the input breaks an IME composition, so it is done only to drop surplus ASCII characters.
+    const hasSurplusAscii =
+      text.length > code.length && !NON_ASCII_CHARACTER.test(text);
+    setTypedText(hasSurplusAscii ? code : text);
     onChange(code);
     if (code.length === length && code !== value) {
       onComplete(code);
@@ -63,16 +71,15 @@ export function CodeEntry({
           </View>
         ))}
       </View>
-      {/* iOS ignores touches on a view whose opacity is 0.01 or less. */}
+      {/* iOS ignores touches on a view whose opacity is 0.01 or less. `caretHidden` would disable pasting on Android. */}
       <TextInput
         aria-label={accessibilityLabel}
-        value={value}
+        value={extractCode(typedText) === value ? typedText : value}
         onChangeText={handleTextChange}
         onFocus={() => setIsFocused(true)}
         onBlur={() => setIsFocused(false)}
         autoFocus
         autoCorrect={false}
-        caretHidden
         className="absolute inset-0 text-transparent opacity-[0.02]"
         {...inputProps}
       />

@@ -25,6 +25,13 @@ export function DiscardGuard({isDirty}: {isDirty: boolean}) {
     }
   });
 
+  function discardInput() {
+    setBlockedAction(null);
+    if (blockedAction) {
+      navigation.dispatch(blockedAction);
+    }
+  }
+
   return (
     <ConfirmSheet
       isOpen={blockedAction !== null}
@@ -33,7 +40,7 @@ export function DiscardGuard({isDirty}: {isDirty: boolean}) {
       confirmLabel={t('common.discard.confirm')}
       cancelLabel={t('common.discard.cancel')}
       isDestructive
-      onConfirm={() => blockedAction && navigation.dispatch(blockedAction)}
+      onConfirm={discardInput}
       onClose={() => setBlockedAction(null)}
     />
   );

@@ -1,5 +1,5 @@
-import type {ReactNode} from 'react';
-import {View} from 'react-native';
+import {useEffect, type ReactNode} from 'react';
+import {AccessibilityInfo, Platform, View} from 'react-native';
 import {AppText} from '../AppText';
 
 export interface FieldFrameProps {
@@ -15,6 +15,15 @@ export function FieldFrame({
   error,
   children,
 }: FieldFrameProps & {children: ReactNode}) {
+  useEffect(() => {
+    // iOS has no live regions.
+    if (error !== undefined && Platform.OS === 'ios') {
+      AccessibilityInfo.announceForAccessibilityWithOptions(error, {
+        queue: true,
+      });
+    }
+  }, [error]);
+
   return (
     <View className="gap-1.5">
       <AppText variant="strong">{label}</AppText>

@@ -28,7 +28,8 @@ export function SwitchRow({
       subtitle={subtitle}
       trailing={
         <Switch
-          aria-label={title}
+          // Unlike `View`, `Switch` does not translate `aria-label` on a phone.
+          accessibilityLabel={title}
           value={isOn}
           onValueChange={onChange}
           disabled={isDisabled}

@@ -1,11 +1,12 @@
-import type {ReactNode, Ref} from 'react';
+import {useRef, type ReactNode, type RefObject} from 'react';
 import {ScrollView} from 'react-native';
 import {ScreenFrame, type ScreenFrameProps} from './ScreenFrame';
+import {useFocusedInputScroll} from './useFocusedInputScroll';
 import {useScrollProps, type RefreshProps} from './useScrollProps';
 
 interface ScreenProps extends ScreenFrameProps, RefreshProps {
   children: ReactNode;
-  scrollRef?: Ref<ScrollView>;
+  scrollRef?: RefObject<ScrollView | null>;
 }
 
 export function Screen({
@@ -14,10 +15,13 @@ export function Screen({
   scrollRef,
   ...frameProps
 }: ScreenProps) {
+  const ownScrollRef = useRef<ScrollView>(null);
+  const ref = scrollRef ?? ownScrollRef;
+  const inputScrollProps = useFocusedInputScroll(ref);
   const scrollProps = useScrollProps({onRefresh});
   return (
     <ScreenFrame {...frameProps}>
-      <ScrollView ref={scrollRef} {...scrollProps}>
+      <ScrollView ref={ref} {...scrollProps} {...inputScrollProps}>
         {children}
       </ScrollView>
     </ScreenFrame>

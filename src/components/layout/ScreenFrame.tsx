@@ -27,6 +27,8 @@ export function ScreenFrame({
   return (
     <KeyboardAvoidingView
       behavior="padding"
+      // The keyboard covers the home bar, so the footer's inset goes behind it.
+      keyboardVerticalOffset={footer ? -insets.bottom : 0}
       className="flex-1 bg-canvas dark:bg-canvas-dark"
     >
       <View className="absolute inset-x-0 top-0 h-96">

@@ -11,7 +11,6 @@ interface ConfirmSheetProps extends SheetProps {
   cancelLabel?: string;
   onConfirm: () => unknown;
   isDestructive?: boolean;
-  isBusy?: boolean;
   error?: Error | null;
 }
 
@@ -28,7 +27,7 @@ export function ConfirmSheet({
 }: ConfirmSheetProps) {
   const {t} = useTranslation();
   return (
-    <Sheet {...sheetProps}>
+    <Sheet {...sheetProps} isBusy={isBusy}>
       {message !== undefined && <AppText>{message}</AppText>}
       {children}
       <ErrorBanner error={error} />

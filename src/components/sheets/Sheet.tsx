@@ -10,6 +10,7 @@ import {GestureHandlerRootView} from 'react-native-gesture-handler';
 import {useSafeAreaInsets} from 'react-native-safe-area-context';
 import {AppText} from '../AppText';
 import {RoundButton} from '../buttons/RoundButton';
+import {useSheetPresentation} from './useSheetPresentation';
 
 const TOP_MARGIN = 24;
 const BOTTOM_PADDING = 20;
@@ -34,14 +35,30 @@ export interface SheetProps {
   isOpen: boolean;
   title: string;
   onClose: () => void;
+  /** A busy sheet cannot be dismissed, because it would take the request's error with it. */
+  isBusy?: boolean;
   children?: ReactNode;
 }
 
 /** A native modal hosts the sheet, which confines screen readers to it and handles Android's back button. */
-export function Sheet({isOpen, title, onClose, children}: SheetProps) {
+export function Sheet({
+  isOpen,
+  title,
+  onClose,
+  isBusy = false,
+  children,
+}: SheetProps) {
   const {t} = useTranslation();
   const insets = useSafeAreaInsets();
-  if (!isOpen) {
+  const isPresented = useSheetPresentation(isOpen);
+
+  function requestClose() {
+    if (!isBusy) {
+      onClose();
+    }
+  }
+
+  if (!isPresented) {
     return null;
   }
   return (
@@ -50,17 +67,21 @@ export function Sheet({isOpen, title, onClose, children}: SheetProps) {
       statusBarTranslucent
       navigationBarTranslucent
       aria-label={title}
-      onRequestClose={onClose}
+      onRequestClose={requestClose}
     >
-      <KeyboardAvoidingView behavior="padding" className="flex-1 bg-ink/60">
+      <KeyboardAvoidingView
+        behavior="padding"
+        className="flex-1 bg-ink/60"
+        onAccessibilityEscape={requestClose}
+      >
         <GestureHandlerRootView>
           <View
             className="flex-1"
             onStartShouldSetResponder={() => true}
-            onResponderRelease={onClose}
+            onResponderRelease={requestClose}
           />
           <BottomSheet
-            enablePanDownToClose
+            enablePanDownToClose={!isBusy}
             enableContentPanningGesture={false}
             onClose={onClose}
             topInset={insets.top + TOP_MARGIN}
@@ -83,6 +104,7 @@ export function Sheet({isOpen, title, onClose, children}: SheetProps) {
                   <RoundButton
                     icon={CloseCircle}
                     accessibilityLabel={t('common.close')}
+                    isDisabled={isBusy}
                     onPress={onClose}
                   />
                 </View>

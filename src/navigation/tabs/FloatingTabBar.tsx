@@ -5,6 +5,7 @@ import {Pressable, View} from 'react-native';
 import {AppIcon} from '../../components/AppIcon';
 import {AppText} from '../../components/AppText';
 import {SlidingIndicator} from '../../components/layout/SlidingIndicator';
+import {TAB_ROLE} from '../../constants/accessibility';
 import {FLOATING_SHADOW} from '../../constants/theme';
 import {TABS} from './tabs';
 
@@ -42,7 +43,7 @@ export function FloatingTabBar({state, navigation, insets}: BottomTabBarProps) {
             return (
               <Pressable
                 key={name}
-                role="tab"
+                role={TAB_ROLE}
                 aria-selected={isSelected}
                 onPress={() => navigation.navigate(name)}
                 className="h-14 flex-1 items-center justify-center gap-0.5 active:opacity-60"

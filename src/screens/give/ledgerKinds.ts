@@ -7,10 +7,10 @@ import ClipboardText from 'iconsax-react-nativejs/dist/esm/ClipboardText';
 import Edit2 from 'iconsax-react-nativejs/dist/esm/Edit2';
 import Heart from 'iconsax-react-nativejs/dist/esm/Heart';
 import Location from 'iconsax-react-nativejs/dist/esm/Location';
-import MagicStar from 'iconsax-react-nativejs/dist/esm/MagicStar';
 import Map1 from 'iconsax-react-nativejs/dist/esm/Map1';
 import Routing from 'iconsax-react-nativejs/dist/esm/Routing';
 import Share from 'iconsax-react-nativejs/dist/esm/Share';
+import Star1 from 'iconsax-react-nativejs/dist/esm/Star1';
 import Timer1 from 'iconsax-react-nativejs/dist/esm/Timer1';
 
 export const LEDGER_KIND_STYLES: Record<LedgerKind, {icon: Icon; hue: Hue}> = {
@@ -21,7 +21,7 @@ export const LEDGER_KIND_STYLES: Record<LedgerKind, {icon: Icon; hue: Hue}> = {
   event: {icon: Calendar, hue: 'yellow'},
   share: {icon: Share, hue: 'violet'},
   survey: {icon: ClipboardText, hue: 'sky'},
-  welcome: {icon: MagicStar, hue: 'yellow'},
+  welcome: {icon: Star1, hue: 'yellow'},
   adjustment: {icon: Edit2, hue: 'sky'},
   donation: {icon: Heart, hue: 'violet'},
   expiry: {icon: Timer1, hue: 'orange'},

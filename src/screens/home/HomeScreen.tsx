@@ -2,9 +2,8 @@ import {useTranslation} from 'react-i18next';
 import {QueryView} from '../../components/feedback/QueryView';
 import {MainHeader} from '../../components/layout/MainHeader';
 import {Screen} from '../../components/layout/Screen';
-import {refreshQueries} from '../../runtime/queryClient';
-import {useRuntime} from '../../utils/hooks/common/useRuntime';
 import {useHome} from '../../utils/hooks/home/useHome';
+import {useSyncedRefresh} from '../../utils/hooks/sync/useSyncedRefresh';
 import {PrizeBanner} from '../draws/components/PrizeBanner';
 import {SurveyInvitation} from '../surveys/components/SurveyInvitation';
 import {ActiveWalkCard} from '../walk/components/ActiveWalkCard';
@@ -13,13 +12,8 @@ import {HomeFigures} from './components/HomeFigures';
 
 export function HomeScreen() {
   const {t} = useTranslation();
-  const {synchronizer, queryClient} = useRuntime();
   const homeQuery = useHome();
-
-  async function refreshHome() {
-    await synchronizer.synchronize();
-    await refreshQueries(queryClient);
-  }
+  const refreshHome = useSyncedRefresh();
 
   return (
     <Screen

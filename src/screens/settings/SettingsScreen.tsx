@@ -1,8 +1,9 @@
-import Book1 from 'iconsax-react-nativejs/dist/esm/Book1';
 import Flag from 'iconsax-react-nativejs/dist/esm/Flag';
 import Heart from 'iconsax-react-nativejs/dist/esm/Heart';
+import InfoCircle from 'iconsax-react-nativejs/dist/esm/InfoCircle';
 import MessageQuestion from 'iconsax-react-nativejs/dist/esm/MessageQuestion';
 import User from 'iconsax-react-nativejs/dist/esm/User';
+import {useState} from 'react';
 import {useTranslation} from 'react-i18next';
 import {AppText} from '../../components/AppText';
 import {Card} from '../../components/cards/Card';
@@ -14,6 +15,7 @@ import {useAppNavigation} from '../../navigation/useAppNavigation';
 import {useRuntime} from '../../utils/hooks/common/useRuntime';
 import {useAccount} from '../../utils/hooks/profile/useAccount';
 import {LegalLinks} from '../legal/LegalLinks';
+import {GoalSheet} from '../records/components/GoalSheet';
 import {AccountSettings} from './components/AccountSettings';
 import {PhoneSettings} from './components/PhoneSettings';
 
@@ -23,6 +25,7 @@ export function SettingsScreen() {
   const {deviceSystem} = useRuntime();
   const account = useAccount().data;
   const dailyGoal = account?.profile?.dailyGoal;
+  const [isEditingGoal, setIsEditingGoal] = useState(false);
 
   return (
     <Screen hue="sky" header={<InnerHeader title={t('settings.title')} />}>
@@ -42,7 +45,7 @@ export function SettingsScreen() {
             subtitle={
               dailyGoal ? t('common.stepCount', {count: dailyGoal}) : undefined
             }
-            onPress={() => navigate('StepHistory')}
+            onPress={() => setIsEditingGoal(true)}
           />
           <ListRow
             icon={Heart}
@@ -65,7 +68,7 @@ export function SettingsScreen() {
           />
           <LegalLinks />
           <ListRow
-            icon={Book1}
+            icon={InfoCircle}
             hue="yellow"
             title={t('settings.licenses')}
             onPress={() => navigate('Licenses')}
@@ -78,6 +81,12 @@ export function SettingsScreen() {
       <AppText variant="caption" tone="secondary" className="text-center">
         {t('settings.version', {version: deviceSystem.appVersion})}
       </AppText>
+      {isEditingGoal && (
+        <GoalSheet
+          dailyGoal={dailyGoal}
+          onClose={() => setIsEditingGoal(false)}
+        />
+      )}
     </Screen>
   );
 }

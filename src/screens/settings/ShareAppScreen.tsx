@@ -1,7 +1,7 @@
 import type {City} from '@michikusa/core/contract/city';
 import {SHARE_POINTS} from '@michikusa/core/rules/awards';
-import Export from 'iconsax-react-nativejs/dist/esm/Export';
 import People from 'iconsax-react-nativejs/dist/esm/People';
+import Share from 'iconsax-react-nativejs/dist/esm/Share';
 import {useTranslation} from 'react-i18next';
 import {AppText} from '../../components/AppText';
 import {CelebrationBadge} from '../../components/art/CelebrationBadge';
@@ -37,7 +37,7 @@ export function ShareAppScreen() {
     <PillButton label={t('settings.share.claim')} onPress={claim.mutate} />
   ) : (
     <PillButton
-      icon={Export}
+      icon={Share}
       label={t('settings.share.action')}
       isDisabled={!city}
       isBusy={share.isPending || claim.isPending}

@@ -1,6 +1,6 @@
 import {isOlderVersion} from '@michikusa/core/rules/appVersion';
-import ImportCurve from 'iconsax-react-nativejs/dist/esm/ImportCurve';
 import Mobile from 'iconsax-react-nativejs/dist/esm/Mobile';
+import Refresh from 'iconsax-react-nativejs/dist/esm/Refresh';
 import type {ReactNode} from 'react';
 import {useTranslation} from 'react-i18next';
 import {PillButton} from '../../components/buttons/PillButton';
@@ -29,7 +29,7 @@ export function SupportGate({children}: {children: ReactNode}) {
       deviceSystem.platform === 'ios' ? city.appStoreUrl : city.playStoreUrl;
     return (
       <BlockingScreen
-        icon={ImportCurve}
+        icon={Refresh}
         title={t('common.update.title')}
         message={t('common.update.message')}
       >

@@ -8,6 +8,7 @@ import {useForm} from 'react-hook-form';
 import {useTranslation} from 'react-i18next';
 import {PillButton} from '../../components/buttons/PillButton';
 import {ErrorBanner} from '../../components/feedback/ErrorBanner';
+import {ALPHANUMERIC_CODE_PROPS} from '../../components/form/codeInputProps';
 import {FormField} from '../../components/form/FormField';
 import {InnerHeader} from '../../components/layout/InnerHeader';
 import {PageIntro} from '../../components/layout/PageIntro';
@@ -48,10 +49,7 @@ export function TransferEntryScreen() {
         invalidMessage={t('settings.transfer.entryInvalid', {
           length: TRANSFER_CODE_LENGTH,
         })}
-        keyboardType="ascii-capable"
-        autoCapitalize="characters"
-        autoComplete="off"
-        autoCorrect={false}
+        {...ALPHANUMERIC_CODE_PROPS}
         enterKeyHint="go"
         onSubmitEditing={() => submitCode()}
       />

@@ -46,13 +46,16 @@ export function createFakeApi(stateOverrides = {}) {
     if (errorCode) {
       throw new ApiError(errorCode, `${routeName} is set to fail`);
     }
-    const buildReply = REPLIES_BY_DOMAIN[domain]?.[method];
-    if (!buildReply) {
+    const definition = REPLIES_BY_DOMAIN[domain]?.[method];
+    if (!definition) {
       throw new ApiError('unavailable', `${routeName} has no fake reply`);
     }
+    const parsedRequest = parseRequest(route, request);
     // Parsing checks the reply against the contract, and copies it.
     const reply = route.response.parse(
-      buildReply(state, parseRequest(route, request)),
+      typeof definition === 'function'
+        ? definition(state, parsedRequest)
+        : definition,
     );
     if (isReplyLost) {
       throw new ApiError('unavailable', `The reply to ${routeName} was lost`);

@@ -2,6 +2,7 @@ import {FAKE_PROFILE, FAKE_REWARD, FAKE_SCHOOLS} from './fixtures';
 
 export function createFakeState() {
   return {
+    minimumAppVersion: '1.0.0',
     profile: FAKE_PROFILE,
     balance: 0,
     tickets: 0,

@@ -1,4 +1,7 @@
 export const FAKE_WALKER_ID = '00000000-0000-4000-8000-000000000001';
+/** The id of any record with a fixed reply. */
+export const FAKE_RECORD_ID = '00000000-0000-4000-8000-000000000401';
+export const FAKE_IMAGE_URL = `/v1/images/${FAKE_RECORD_ID}`;
 export const FAKE_TOKEN = 'fake-token';
 export const FAKE_SIGN_IN_CODE = '246810';
 

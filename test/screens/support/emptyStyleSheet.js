@@ -1,2 +1,2 @@
-// Metro compiles global.css; Jest does not, so screen tests render without class styles.
+// Metro compiles global.css; under Jest, `loadNativeStyles` does.
 module.exports = {};

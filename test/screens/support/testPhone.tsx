@@ -86,6 +86,13 @@ export async function launchSignedInApp(linkPath, serverState = {}) {
   return phone;
 }
 
+/** Delivers a link to the running app. */
+export async function openLink(linkPath) {
+  const [, listener] = jest.mocked(Linking.addEventListener).mock.lastCall;
+  await act(async () => listener({url: LINK_PREFIX + linkPath}));
+  await flushUpdates();
+}
+
 export function findButton(name) {
   return screen.findByRole('button', {name});
 }

@@ -1,5 +1,4 @@
 import {useTranslation} from 'react-i18next';
-import {Keyboard} from 'react-native';
 import {PillButton} from '../../../components/buttons/PillButton';
 import {useAppNavigation} from '../../../navigation/useAppNavigation';
 import type {SpendingRequest} from '../../../store/pendingRequests';
@@ -19,7 +18,6 @@ export function ReviewButton({amount, createRequest}: ReviewButtonProps) {
 
   function openConfirmation() {
     if (amount !== undefined) {
-      Keyboard.dismiss();
       navigation.navigate('RequestConfirmation', {
         request: createRequest(amount),
       });

@@ -14,6 +14,7 @@ import {Card} from '../../../components/cards/Card';
 import {Figure} from '../../../components/Figure';
 import {IconDisc} from '../../../components/IconDisc';
 import {useAppNavigation} from '../../../navigation/useAppNavigation';
+import {getUnexpiredBalance} from '../../../utils/helpers/balance';
 import {formatInteger} from '../../../utils/helpers/numbers';
 import {useDateFormat} from '../../../utils/hooks/common/useDateFormat';
 
@@ -27,8 +28,7 @@ export function BalanceStrip({
   const {t} = useTranslation();
   const navigation = useAppNavigation();
   const {formatDate} = useDateFormat();
-  // A balance cached before 1 April has expired since.
-  const balance = date > summary.expiresOn ? 0 : summary.balance;
+  const balance = getUnexpiredBalance(summary, date);
 
   return (
     <Card

@@ -26,7 +26,7 @@ export function ThresholdRow({
               isReached ? 'home.thresholdReached' : 'home.thresholdPending',
               {steps, points},
             )}
-            className={`grow basis-[4.75rem] items-center rounded-2xl py-2 ${isReached ? 'bg-lime-500' : 'bg-subtle dark:bg-subtle-dark'}`}
+            className={`shrink grow basis-[4.75rem] items-center rounded-2xl py-2 ${isReached ? 'bg-lime-500' : 'bg-subtle dark:bg-subtle-dark'}`}
           >
             <AppText variant="caption" tone={tone} className="text-center">
               {t('common.stepCount', {count: steps})}

@@ -1,12 +1,12 @@
 import type {GroupSummary} from '@michikusa/core/contract/groups';
-import Buildings from 'iconsax-react-nativejs/dist/esm/Buildings';
+import Buildings2 from 'iconsax-react-nativejs/dist/esm/Buildings2';
 import People from 'iconsax-react-nativejs/dist/esm/People';
 import {useTranslation} from 'react-i18next';
 import {View} from 'react-native';
 import {AppText} from '../../../components/AppText';
 import {IconDisc} from '../../../components/IconDisc';
 
-export const GROUP_ICONS = {group: People, company: Buildings};
+export const GROUP_ICONS = {group: People, company: Buildings2};
 
 export function GroupIdentity({group}: {group: GroupSummary}) {
   const {t} = useTranslation();

@@ -29,7 +29,12 @@ export function MemberSheet({group, member, onClose}: MemberSheetProps) {
   }
 
   return (
-    <Sheet isOpen title={member.name ?? t('ranking.unnamed')} onClose={onClose}>
+    <Sheet
+      isOpen
+      isBusy={removal.isPending}
+      title={member.name ?? t('ranking.unnamed')}
+      onClose={onClose}
+    >
       {member.id !== null && (
         <NameReportAction
           report={{subject: 'walker', id: member.id}}

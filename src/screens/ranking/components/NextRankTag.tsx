@@ -1,4 +1,4 @@
-import Crown1 from 'iconsax-react-nativejs/dist/esm/Crown1';
+import Cup from 'iconsax-react-nativejs/dist/esm/Cup';
 import TrendUp from 'iconsax-react-nativejs/dist/esm/TrendUp';
 import {useTranslation} from 'react-i18next';
 import {Tag} from '../../../components/Tag';
@@ -10,7 +10,7 @@ export function NextRankTag({
 }) {
   const {t} = useTranslation();
   if (stepsToNextRank === null) {
-    return <Tag hue="yellow" icon={Crown1} label={t('ranking.own.first')} />;
+    return <Tag hue="yellow" icon={Cup} label={t('ranking.own.first')} />;
   }
   return (
     <Tag

@@ -1,7 +1,7 @@
 import type {GroupSummary} from '@michikusa/core/contract/groups';
 import type {OwnEntry} from '@michikusa/core/contract/rankings';
 import {MAX_MEMBERSHIPS, type GroupKind} from '@michikusa/core/rules/groups';
-import AddCircle from 'iconsax-react-nativejs/dist/esm/AddCircle';
+import Add from 'iconsax-react-nativejs/dist/esm/Add';
 import Key from 'iconsax-react-nativejs/dist/esm/Key';
 import {useTranslation} from 'react-i18next';
 import {AppText} from '../../../components/AppText';
@@ -97,7 +97,7 @@ export function OwnGroupsCard({kind, ownEntries}: OwnGroupsCardProps) {
       {canJoin && kind === 'group' && (
         <PillButton
           variant="tonal"
-          icon={AddCircle}
+          icon={Add}
           label={t('ranking.groups.create')}
           onPress={() => navigation.navigate('GroupCreate')}
         />

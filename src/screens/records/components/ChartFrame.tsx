@@ -75,7 +75,10 @@ export function ChartFrame({
       onLayout={({nativeEvent}) => setWidth(nativeEvent.layout.width)}
       className="min-h-[208px]"
     >
-      {width > 0 && renderChart(buildAxisProps(theme, width, valueAxis))}
+      {/* TalkBack would stop on each of the library's unlabelled bars. */}
+      <View importantForAccessibility="no-hide-descendants">
+        {width > 0 && renderChart(buildAxisProps(theme, width, valueAxis))}
+      </View>
     </View>
   );
 }

@@ -14,7 +14,8 @@ import {goalFormSchema} from '../../../utils/validation/goalForm';
 const SUGGESTED_GOALS = [4000, 6000, 8000, 10_000];
 
 interface GoalSheetProps {
-  dailyGoal: number;
+  /** Undefined leaves the field empty. */
+  dailyGoal: number | undefined;
   onClose: () => void;
 }
 
@@ -24,7 +25,7 @@ export function GoalSheet({dailyGoal, onClose}: GoalSheetProps) {
   const update = usePreferencesUpdate();
   const {control, handleSubmit, setValue, watch} = useForm({
     resolver: zodResolver(goalFormSchema),
-    defaultValues: {dailyGoal: String(dailyGoal)},
+    defaultValues: {dailyGoal: String(dailyGoal ?? '')},
   });
 
   const saveGoal = handleSubmit(preferences =>

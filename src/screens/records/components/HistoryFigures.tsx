@@ -1,7 +1,7 @@
 import type {StepHistory} from '@michikusa/core/contract/stepHistory';
 import {summarizeActivity} from '@michikusa/core/rules/body';
 import type {IsoDate} from '@michikusa/core/rules/calendar';
-import Chart2 from 'iconsax-react-nativejs/dist/esm/Chart2';
+import Chart from 'iconsax-react-nativejs/dist/esm/Chart';
 import Flash from 'iconsax-react-nativejs/dist/esm/Flash';
 import Routing from 'iconsax-react-nativejs/dist/esm/Routing';
 import {useState} from 'react';
@@ -53,7 +53,7 @@ export function HistoryFigures({
   if (!summary.hasRecords) {
     return (
       <StateMessage
-        icon={Chart2}
+        icon={Chart}
         hue="sky"
         title={t('records.steps.empty.title')}
         message={t('records.steps.empty.message')}

@@ -1,6 +1,6 @@
 import type {City} from '@michikusa/core/contract/city';
 import {normalizeCode} from '@michikusa/core/rules/typedText';
-import Building from 'iconsax-react-nativejs/dist/esm/Building';
+import Buildings2 from 'iconsax-react-nativejs/dist/esm/Buildings2';
 import Call from 'iconsax-react-nativejs/dist/esm/Call';
 import Sms from 'iconsax-react-nativejs/dist/esm/Sms';
 import {useTranslation} from 'react-i18next';
@@ -18,7 +18,7 @@ export function CityContactCard({contact}: {contact: City['contact']}) {
   return (
     <Card>
       <ListRow
-        icon={Building}
+        icon={Buildings2}
         hue="sky"
         title={department}
         subtitle={hours ?? undefined}

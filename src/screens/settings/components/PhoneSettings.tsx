@@ -1,4 +1,4 @@
-import {LANGUAGES, type Language} from '@michikusa/core/contract/fields';
+import {LANGUAGES} from '@michikusa/core/contract/fields';
 import Global from 'iconsax-react-nativejs/dist/esm/Global';
 import Health from 'iconsax-react-nativejs/dist/esm/Health';
 import ShieldTick from 'iconsax-react-nativejs/dist/esm/ShieldTick';
@@ -10,7 +10,6 @@ import {ListRow} from '../../../components/cards/ListRow';
 import {useAppNavigation} from '../../../navigation/useAppNavigation';
 import {THEME_PREFERENCES} from '../../../store/preferences';
 import {useRuntime} from '../../../utils/hooks/common/useRuntime';
-import {usePreferencesUpdate} from '../../../utils/hooks/profile/usePreferencesUpdate';
 import {getCurrentLanguage} from '../../../utils/i18n';
 import {ChoiceSetting} from './ChoiceSetting';
 
@@ -19,13 +18,6 @@ export function PhoneSettings() {
   const {navigate} = useAppNavigation();
   const {preferences} = useRuntime().stores;
   const selectedTheme = useStore(preferences, state => state.theme);
-  const preferencesUpdate = usePreferencesUpdate();
-
-  function changeLanguage(language: Language) {
-    // The server's copy only picks the language of mail and SMS, so a failure here needs no message.
-    preferencesUpdate.mutate({language});
-    return preferences.saveState({language});
-  }
 
   return (
     <Card>
@@ -38,7 +30,7 @@ export function PhoneSettings() {
           label: t(`common.languages.${value}`),
         }))}
         selectedValue={getCurrentLanguage()}
-        onSelect={changeLanguage}
+        onSelect={language => preferences.saveState({language})}
       />
       <ChoiceSetting
         title={t('settings.theme.title')}

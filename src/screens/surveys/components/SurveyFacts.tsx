@@ -1,5 +1,5 @@
 import type {SurveySummary} from '@michikusa/core/contract/surveys';
-import Coin1 from 'iconsax-react-nativejs/dist/esm/Coin1';
+import Coin from 'iconsax-react-nativejs/dist/esm/Coin';
 import TickCircle from 'iconsax-react-nativejs/dist/esm/TickCircle';
 import {useTranslation} from 'react-i18next';
 import {View} from 'react-native';
@@ -22,7 +22,7 @@ export function SurveyFacts({survey}: {survey: SurveySummary}) {
       <View className="flex-row flex-wrap gap-2">
         <Tag
           hue="lime"
-          icon={Coin1}
+          icon={Coin}
           label={t('common.pointCount', {count: survey.points})}
         />
         <Tag

@@ -1,5 +1,5 @@
 import type {SurveyReceipt} from '@michikusa/core/contract/surveys';
-import ClipboardTick from 'iconsax-react-nativejs/dist/esm/ClipboardTick';
+import TickCircle from 'iconsax-react-nativejs/dist/esm/TickCircle';
 import {useEffect} from 'react';
 import {useTranslation} from 'react-i18next';
 import {AccessibilityInfo, View} from 'react-native';
@@ -30,7 +30,7 @@ export function SurveyThanks({pointsAwarded, balance}: SurveyReceipt) {
       }
     >
       <View className="grow justify-center gap-4">
-        <CelebrationBadge icon={ClipboardTick} hue="lime" />
+        <CelebrationBadge icon={TickCircle} hue="lime" />
         <AppText variant="title" role="heading" className="text-center">
           {t('surveys.thanks')}
         </AppText>

@@ -1,6 +1,6 @@
 import type {CityEvent, JoinResult} from '@michikusa/core/contract/events';
 import Key from 'iconsax-react-nativejs/dist/esm/Key';
-import LocationTick from 'iconsax-react-nativejs/dist/esm/LocationTick';
+import Location from 'iconsax-react-nativejs/dist/esm/Location';
 import MedalStar from 'iconsax-react-nativejs/dist/esm/MedalStar';
 import {useState, type ReactNode} from 'react';
 import {useTranslation} from 'react-i18next';
@@ -50,7 +50,7 @@ export function EventView({event, onRefresh, children}: EventViewProps) {
       {place && (
         <PillButton
           label={t('walk.events.checkIn')}
-          icon={LocationTick}
+          icon={Location}
           isBusy={checkIn.isPending}
           isDisabled={isRestricted}
           onPress={startCheckIn}

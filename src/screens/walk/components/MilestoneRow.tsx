@@ -1,6 +1,6 @@
 import type {VirtualCourse} from '@michikusa/core/contract/courses';
 import Flag from 'iconsax-react-nativejs/dist/esm/Flag';
-import Lock1 from 'iconsax-react-nativejs/dist/esm/Lock1';
+import Lock from 'iconsax-react-nativejs/dist/esm/Lock';
 import TickCircle from 'iconsax-react-nativejs/dist/esm/TickCircle';
 import {useTranslation} from 'react-i18next';
 import {View} from 'react-native';
@@ -36,7 +36,7 @@ export function MilestoneRow({
     <View className="flex-row gap-3">
       <View className="items-center pt-3">
         <IconDisc
-          icon={isReached ? TickCircle : Lock1}
+          icon={isReached ? TickCircle : Lock}
           hue={isReached ? 'green' : 'sky'}
           size={36}
         />

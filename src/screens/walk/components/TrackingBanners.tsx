@@ -1,4 +1,4 @@
-import GpsSlash from 'iconsax-react-nativejs/dist/esm/GpsSlash';
+import LocationSlash from 'iconsax-react-nativejs/dist/esm/LocationSlash';
 import {useTranslation} from 'react-i18next';
 import {Banner} from '../../../components/feedback/Banner';
 import type {ActiveWalk} from '../../../store/activeWalk';
@@ -13,7 +13,11 @@ export function TrackingBanners({walk}: {walk: ActiveWalk}) {
     <>
       <LocationAccessBanner />
       {problem && (
-        <Banner hue="orange" icon={GpsSlash} message={t(`errors.${problem}`)} />
+        <Banner
+          hue="orange"
+          icon={LocationSlash}
+          message={t(`errors.${problem}`)}
+        />
       )}
       {isForegroundOnly && (
         <Banner hue="orange" message={t('walk.active.foregroundOnly')} />

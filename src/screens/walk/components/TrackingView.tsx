@@ -1,4 +1,4 @@
-import LocationTick from 'iconsax-react-nativejs/dist/esm/LocationTick';
+import Location from 'iconsax-react-nativejs/dist/esm/Location';
 import {useState} from 'react';
 import {useTranslation} from 'react-i18next';
 import {AppText} from '../../../components/AppText';
@@ -48,7 +48,7 @@ export function TrackingView({walk}: {walk: ActiveWalk}) {
       footer={
         <PillButton
           label={t('walk.active.arrive')}
-          icon={LocationTick}
+          icon={Location}
           isBusy={arrivalCheck.isPending}
           isDisabled={isRestricted}
           onPress={arrivalCheck.mutate}

@@ -2,6 +2,7 @@ import {useMutation} from '@tanstack/react-query';
 import {useTranslation} from 'react-i18next';
 import {announceSuccess} from '../../../components/feedback/toast';
 import {endSession} from '../../../services/session';
+import {discardPendingRequest} from '../../../services/spendingRequests';
 import {discardAccountRecords} from '../../../services/sync/queue';
 import {useRuntime} from '../common/useRuntime';
 
@@ -15,12 +16,7 @@ export function useAccountDeletion() {
       await endSession(runtime, null);
       if (walkerId) {
         await discardAccountRecords(runtime.stores.syncQueue, walkerId);
-        const {pendingRequests} = runtime.stores;
-        await pendingRequests.saveState({
-          records: pendingRequests
-            .getState()
-            .records.filter(record => record.walkerId !== walkerId),
-        });
+        await discardPendingRequest(runtime.stores.pendingRequests, walkerId);
       }
     },
     onSuccess: () => announceSuccess(t('settings.deletion.done')),

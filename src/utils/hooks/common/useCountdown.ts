@@ -1,21 +1,31 @@
 import {useEffect, useState} from 'react';
+import {useRuntime} from './useRuntime';
 
+const SECOND_MS = 1000;
+
+/** Reads the clock on each tick, because timers stop while the walker is in another app. */
 export function useCountdown(durationSeconds: number) {
-  const [remainingSeconds, setRemainingSeconds] = useState(durationSeconds);
+  const {clock} = useRuntime();
+  const [startedAt, setStartedAt] = useState(() => clock.now());
+  const [elapsedSeconds, setElapsedSeconds] = useState(0);
+  const isRunning = elapsedSeconds >= 0 && elapsedSeconds < durationSeconds;
 
   useEffect(() => {
-    if (remainingSeconds === 0) {
+    if (!isRunning) {
       return undefined;
     }
-    const timer = setTimeout(
-      () => setRemainingSeconds(remainingSeconds - 1),
-      1000,
-    );
-    return () => clearTimeout(timer);
-  }, [remainingSeconds]);
+    const timer = setInterval(() => {
+      const elapsedMs = clock.now().getTime() - startedAt.getTime();
+      setElapsedSeconds(Math.round(elapsedMs / SECOND_MS));
+    }, SECOND_MS);
+    return () => clearInterval(timer);
+  }, [clock, startedAt, isRunning]);
 
   return {
-    remainingSeconds,
-    restartCountdown: () => setRemainingSeconds(durationSeconds),
+    remainingSeconds: isRunning ? durationSeconds - elapsedSeconds : 0,
+    restartCountdown() {
+      setStartedAt(clock.now());
+      setElapsedSeconds(0);
+    },
   };
 }

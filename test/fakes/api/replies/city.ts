@@ -1,14 +1,14 @@
 import {FAKE_AREAS} from '../fixtures';
 
 export const cityReplies = {
-  getCity: () => ({
+  getCity: ({minimumAppVersion}) => ({
     name: 'テスト市',
     nameEn: 'Test City',
     areas: FAKE_AREAS,
     termsVersion: 1,
     isSmsOffered: true,
     welcomePoints: 0,
-    minimumAppVersion: '1.0.0',
+    minimumAppVersion,
     contact: {department: '健康推進課', phone: null, email: null, hours: null},
     appStoreUrl: null,
     playStoreUrl: null,

@@ -1,4 +1,5 @@
 import {screen} from '@testing-library/react-native';
+import {TAB_ROLE} from '../../src/constants/accessibility';
 import {addLedgerEntry} from '../fakes/api/stateChanges';
 import {
   createSignedInPhone,
@@ -30,7 +31,7 @@ test("the ledger shows an adjustment's reason", async () => {
 
 test('a ledger filter without entries has its own message', async () => {
   await launchSignedInApp('points');
-  await pressControl('tab', '失効');
+  await pressControl(TAB_ROLE, '失効');
   expect(
     await screen.findByText('期限切れになったポイントはありません。'),
   ).toBeOnTheScreen();

@@ -1,19 +1,17 @@
-import {screen} from '@testing-library/react-native';
+import {act, screen} from '@testing-library/react-native';
 import {ALL_ROUTES} from '../fakes/api/fakeApi';
 import {FAKE_SIGN_IN_CODE, FAKE_TOKEN} from '../fakes/api/fixtures';
+import {requestSignInCode} from './support/signInSteps';
 import {
   createPhone,
   createSignedInPhone,
   fillField,
   findButton,
-  pressButton,
 } from './support/testPhone';
 
 async function requestCode(phone) {
   await phone.launchApp();
-  await pressButton('はじめる・ログイン');
-  await fillField(/メールアドレス/, 'walker@example.com');
-  await pressButton('確認コードを送る');
+  await requestSignInCode();
 }
 
 test('the right code stores the token and opens the permission prompts', async () => {
@@ -76,4 +74,13 @@ test('a session ended by another phone says why', async () => {
   expect(
     await screen.findByText(/別のスマートフォンでログインされたため/),
   ).toBeOnTheScreen();
+});
+
+test('the resend countdown includes time during which timers were paused', async () => {
+  const phone = createPhone();
+  await requestCode(phone);
+  expect(await findButton(/30秒/)).toBeDisabled();
+  phone.clock.advanceTime(60_000);
+  await act(() => jest.advanceTimersByTimeAsync(1000));
+  expect(await findButton('コードを送り直す')).toBeEnabled();
 });

@@ -1,6 +1,6 @@
 import {act, screen} from '@testing-library/react-native';
 import {AppState} from 'react-native';
-import {TEST_NOW} from '../fakes/manualClock';
+import {courseReplies} from '../fakes/api/replies/courses';
 import {
   createSignedInPhone,
   findButton,
@@ -8,35 +8,11 @@ import {
   pressButton,
 } from './support/testPhone';
 
-const CHECKPOINTS = [
-  {name: '市役所前', lat: 35, lng: 137, radiusM: 50},
-  {name: 'さくら橋', lat: 35.0045, lng: 137, radiusM: 50},
-];
-const COURSE = {
-  id: '00000000-0000-4000-8000-0000000000c1',
-  title: '川沿いコース',
-  description: '',
-  imageUrl: null,
-  lengthM: 500,
-  points: 30,
-  polylines: [],
-  checkpoints: CHECKPOINTS,
-};
-const RUN = {
-  id: '00000000-0000-4000-8000-0000000000c2',
-  courseId: COURSE.id,
-  state: 'active',
-  startedAt: TEST_NOW,
-  checkpoints: CHECKPOINTS,
-  passedIndexes: [],
-  pointsAwarded: 0,
-};
+const COURSE = courseReplies.getCourse;
 
 /** Only the start has a reply, so the rest of the walk is offline. */
 async function launchWalk(appState) {
   const phone = await createSignedInPhone();
-  phone.api.courses.getCourse = async () => COURSE;
-  phone.api.courses.startRun = async () => ({run: RUN, serverTime: TEST_NOW});
   await phone.launchApp(`courses/${COURSE.id}`);
   await pressButton('歩きはじめる');
   await findButton('着きました');
@@ -45,7 +21,7 @@ async function launchWalk(appState) {
 }
 
 async function passFirstCheckpoint({locationSource, clock}) {
-  const {lat, lng} = CHECKPOINTS[0];
+  const {lat, lng} = COURSE.checkpoints[0];
   await act(async () =>
     locationSource.emitFix({
       lat,

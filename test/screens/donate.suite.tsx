@@ -1,4 +1,5 @@
 import {act, screen} from '@testing-library/react-native';
+import {TAB_ROLE} from '../../src/constants/accessibility';
 import {FAKE_REWARD, FAKE_SCHOOLS} from '../fakes/api/fixtures';
 import {
   createSignedInPhone,
@@ -54,7 +55,7 @@ describe('choosing a school', () => {
 
   test('a ward tab narrows the list', async () => {
     await launchSignedInApp('donate');
-    await pressControl('tab', '北区');
+    await pressControl(TAB_ROLE, '北区');
     expect(screen.getByText('桜台小学校')).toBeOnTheScreen();
     expect(screen.queryByText('緑ヶ丘小学校')).toBeNull();
   });
