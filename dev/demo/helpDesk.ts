@@ -5,7 +5,6 @@ import {
   listDates,
   toJapanDate,
 } from '@michikusa/core/rules/calendar';
-import {sql} from 'kysely';
 import {stampSpot} from '../../server/src/modules/events/stampSpot';
 import {adjustPoints} from '../../server/src/modules/helpDesk/adjustPoints';
 import {correctSteps} from '../../server/src/modules/helpDesk/correctSteps';
@@ -19,7 +18,6 @@ import {reportName} from '../../server/src/modules/rankings/reportName';
 import {syncSteps} from '../../server/src/modules/steps/syncSteps';
 import {fixClock, getRelativeTime, type DemoContext} from './demoContext';
 import {getStableRandom} from './random';
-import {loadSchoolCampaigns} from './schoolCampaigns';
 
 const IMPOSSIBLE_TRIP_MS = 20_000;
 
@@ -108,15 +106,6 @@ async function loadStepCases(
     {staffId, walkerId: duplicateId},
     '同じ方の2つ目のアカウントと電話で確認したため',
   );
-}
-
-/** Walks are loaded at a fixed instant, which the review scan would flag as impossible travel. */
-async function spreadCheckInTimes({db}: DemoContext): Promise<void> {
-  await sql`
-    update course_runs set started_at = ended_at - interval '1 hour'
-    where course_type = 'real' and started_at = ended_at;
-    update stamps set created_at = created_at + sort_order * interval '20 minutes'
-    from rally_spots where rally_spots.id = spot_id`.execute(db);
 }
 
 /** Stamps the westernmost and easternmost spots of running rallies within seconds. */
@@ -219,11 +208,9 @@ export async function loadHelpDeskCases(
     staffId: await getStaffId(demoContext, 'helpDesk'),
     approverId: await getStaffId(demoContext, 'administrator'),
   };
-  await loadSchoolCampaigns(context);
   const walkerIds = await listLapsedWalkerIds(context);
   await loadStepCases(context, walkerIds.splice(0, 5));
   await loadNameCases(context, walkerIds.splice(0, 5));
   await loadRecoveryCases(context, walkerIds.splice(0, 3));
-  await spreadCheckInTimes(context);
   await loadTravelCase(context, walkerIds);
 }

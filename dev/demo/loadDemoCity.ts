@@ -8,6 +8,7 @@ import {loadHistory} from './history';
 import {loadImpact} from './impact';
 import {loadNotices} from './notices';
 import {loadRewards} from './rewards';
+import {loadSchoolCampaigns} from './schoolCampaigns';
 import {loadSchools} from './schools';
 import {loadStaff} from './staff';
 import {loadSurveys} from './surveys';
@@ -26,6 +27,7 @@ const LOADERS: ((context: DemoContext) => Promise<void>)[] = [
   loadGroups,
   loadDraws,
   loadImpact,
+  loadSchoolCampaigns,
   loadHelpDeskCases,
 ];
 

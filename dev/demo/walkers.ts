@@ -64,10 +64,7 @@ function buildWalkers() {
     age: 18 + Math.floor(68 * Math.sqrt(getStableRandom('age', index))),
     affiliation: pickItem(AFFILIATION_MIX, 'affiliation', index),
     membershipDays:
-      1 +
-      Math.floor(
-        HISTORY_DAY_COUNT * Math.sqrt(getStableRandom('joined', index)),
-      ),
+      1 + Math.floor(HISTORY_DAY_COUNT * getStableRandom('joined', index)),
   }));
   return [
     ...WALKER_LOGINS.map(login => ({

@@ -1,4 +1,4 @@
-import {getFiscalYearAt} from '@michikusa/core/rules/calendar';
+import {getFiscalYearAt, toJapanDate} from '@michikusa/core/rules/calendar';
 import type {Coordinate} from '@michikusa/core/rules/geo';
 import type {Insertable} from 'kysely';
 import type {DB} from '../../server/src/db/schema';
@@ -18,11 +18,14 @@ import {insertScenes} from './walkContent/scenes';
 import {buildVirtualCourses} from './walkContent/virtualCourses';
 import {WALKER_LOGINS} from './walkerLogins';
 
-const PARTICIPANT_COUNT = 24;
+// Enough for the reports, which hide figures about fewer than ten people.
+const PARTICIPANT_COUNT = 130;
+const RALLY_PARTICIPANT_COUNT = 46;
+const RALLY_FINISHER_COUNT = 12;
 
 // Visits lie an hour apart, so that the staff's review finds no impossible travel.
 const COURSE_START_HOUR = 9;
-const FAIR_HOUR = 11;
+const EVENT_HOUR = 11;
 const FIRST_STAMP_HOUR = 12;
 
 function fixClockToYesterday(context: DemoContext, hour: number): DemoContext {
@@ -69,18 +72,37 @@ async function walkCourse(
   );
 }
 
+/** Walkers other than the test logins who have steps on the context's date. */
+async function listParticipantIds({
+  db,
+  clock,
+  walkerIds,
+}: DemoContext): Promise<string[]> {
+  const walkers = await db
+    .selectFrom('walkers')
+    .innerJoin('dailySteps', 'walkerId', 'id')
+    .select('id')
+    .where('id', 'in', walkerIds.slice(WALKER_LOGINS.length))
+    .where('date', '=', toJapanDate(clock.now()))
+    .orderBy('contact')
+    .limit(PARTICIPANT_COUNT)
+    .execute();
+  return walkers.map(walker => walker.id);
+}
+
 export async function loadWalks(context: DemoContext): Promise<void> {
   const imageIds = await insertScenes(context);
-  const [townCourseId, riverCourseId] = await insertCourses(
+  const realCourseIds = await insertCourses(
     context,
     buildRealCourses(context, imageIds),
   );
-  const [, highwayCourseId, moonCourseId] = await insertCourses(
+  const [townCourseId, riverCourseId] = realCourseIds;
+  const [islandCourseId, highwayCourseId, moonCourseId] = await insertCourses(
     context,
     buildVirtualCourses(context, imageIds),
   );
-  const {fairId, spots} = await insertEvents(context, imageIds);
-  const yesterday = fixClockToYesterday(context, FAIR_HOUR);
+  const {fairId, lessonId, spots} = await insertEvents(context, imageIds);
+  const yesterday = fixClockToYesterday(context, EVENT_HOUR);
   // On 1 April, yesterday's fiscal year is closed to awards.
   if (
     getFiscalYearAt(yesterday.clock.now()) <
@@ -104,14 +126,30 @@ export async function loadWalks(context: DemoContext): Promise<void> {
     await walkCourse(
       context,
       walkerId,
-      pickItem([townCourseId, riverCourseId], 'course', index),
+      pickItem([townCourseId, ...realCourseIds], 'course', index),
     );
-    await joinVirtualCourse(yesterday, walkerId, moonCourseId);
-    await joinByCode(yesterday, walkerId, fairId, DEMO_EVENT_CODE);
-    await stampSpots(
+    await joinVirtualCourse(
+      yesterday,
       walkerId,
-      spots.filter(spot => getStableRandom(spot.name, index) < 0.25),
+      pickItem(
+        [islandCourseId, islandCourseId, highwayCourseId, moonCourseId],
+        'virtualCourse',
+        index,
+      ),
     );
+    await joinByCode(
+      yesterday,
+      walkerId,
+      pickItem([fairId, fairId, lessonId], 'event', index),
+      DEMO_EVENT_CODE,
+    );
+    if (index < RALLY_PARTICIPANT_COUNT) {
+      const visitRate = index < RALLY_FINISHER_COUNT ? 1 : 0.25;
+      await stampSpots(
+        walkerId,
+        spots.filter(spot => getStableRandom(spot.name, index) < visitRate),
+      );
+    }
   }
 
   // The first course, the fair and the first spot are left to do, all where the simulated phone starts.
@@ -124,10 +162,6 @@ export async function loadWalks(context: DemoContext): Promise<void> {
   await walkCourse(context, mainWalkerId, riverCourseId);
   await stampSpots(mainWalkerId, [spots[1], spots[2], spots[4], spots[7]]);
 
-  await Promise.all(
-    context.walkerIds
-      .slice(WALKER_LOGINS.length)
-      .slice(0, PARTICIPANT_COUNT)
-      .map(loadParticipant),
-  );
+  const participantIds = await listParticipantIds(yesterday);
+  await Promise.all(participantIds.map(loadParticipant));
 }

@@ -76,7 +76,7 @@ export async function insertEvents(
   context: DemoContext,
   imageIds: SceneImageIds,
 ) {
-  const [rally, fair] = await context.db
+  const [rally, fair, lesson] = await context.db
     .insertInto('events')
     .values(
       EVENTS.map(({scene, start, end, ...columns}) => ({
@@ -104,5 +104,5 @@ export async function insertEvents(
     )
     .returningAll()
     .execute();
-  return {fairId: fair.id, spots};
+  return {fairId: fair.id, lessonId: lesson.id, spots};
 }

@@ -1,4 +1,5 @@
 import {DRAW_JOBS} from '../modules/draws/jobs';
+import {HELP_DESK_JOBS} from '../modules/helpDesk/jobs';
 import {RANKING_JOBS} from '../modules/rankings/jobs';
 import {RECONCILIATION_JOBS} from '../modules/reconciliation/jobs';
 import {REPORT_JOBS} from '../modules/reports/jobs';
@@ -11,6 +12,7 @@ export const JOBS: JobDefinition[] = [
   ...RANKING_JOBS,
   ...DRAW_JOBS,
   ...REPORT_JOBS,
+  ...HELP_DESK_JOBS,
   ...RECONCILIATION_JOBS,
   purgeExpiredJob,
 ];

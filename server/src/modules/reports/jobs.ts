@@ -1,5 +1,4 @@
 import type {JobDefinition} from '../../jobs/job';
-import {HELP_DESK_JOBS} from '../helpDesk/jobs';
 import {computeReports} from './figures/computeReports';
 
 export const computeReportsJob: JobDefinition = {
@@ -9,7 +8,4 @@ export const computeReportsJob: JobDefinition = {
   run: computeReports,
 };
 
-export const REPORT_JOBS: JobDefinition[] = [
-  computeReportsJob,
-  ...HELP_DESK_JOBS,
-];
+export const REPORT_JOBS: JobDefinition[] = [computeReportsJob];
