@@ -149,4 +149,23 @@ export default defineConfig(
   restrictImports(['server/**'], ['device', 'backoffice']),
   restrictImports(['server/src/**'], ['adapters', 'device', 'backoffice']),
   restrictImports(['backoffice/**'], ['device', 'server']),
+  {
+    files: ['test/simulation/model/**'],
+    rules: {
+      'no-restricted-imports': [
+        'error',
+        {
+          patterns: [
+            {
+              regex: '^(?!node:|\\./\\w+$)',
+              message:
+                'The independent model imports only its own files and Node modules.',
+            },
+          ],
+        },
+      ],
+      'no-restricted-syntax': ['error', 'ImportExpression'],
+      '@typescript-eslint/no-require-imports': 'error',
+    },
+  },
 );

@@ -5,6 +5,7 @@ import type {Feature} from './feature';
 import {helpDeskFeature} from './helpDesk';
 import {importsFeature} from './imports';
 import {publishingFeature} from './publishing';
+import {reconciliationFeature} from './reconciliation';
 import {reportsFeature} from './reports';
 import {settlementFeature} from './settlement';
 import {staffFeature} from './staff';
@@ -16,6 +17,7 @@ export const FEATURES: Feature[] = [
   importsFeature,
   drawsFeature,
   settlementFeature,
+  reconciliationFeature,
   helpDeskFeature,
   citySettingsFeature,
   staffFeature,

@@ -8,7 +8,7 @@ export const DAY_MS = 24 * HOUR_MS;
 // Japan has no daylight saving, so a fixed offset avoids Intl, which Hermes implements only in part.
 export const JAPAN_OFFSET_MS = 9 * HOUR_MS;
 
-const FISCAL_YEAR_FIRST_MONTH = 4;
+export const FISCAL_YEAR_FIRST_MONTH = 4;
 
 export function toJapanDate(instant: Date): IsoDate {
   return new Date(instant.getTime() + JAPAN_OFFSET_MS)

@@ -9,6 +9,7 @@ import {EmptyState, QueryState} from '../../components/QueryState';
 import {useFormatters} from '../../i18n/useFormatters';
 import {useLanguage} from '../../i18n/useLanguage';
 import {useMonthFormatter} from '../../i18n/useMonthFormatter';
+import {ReconciliationStatus} from '../reconciliation/ReconciliationStatus';
 import {DashboardReports} from './DashboardReports';
 import {RecomputeButton} from './RecomputeButton';
 import {reportApi} from './reportApi';
@@ -55,6 +56,7 @@ export function DashboardPage() {
       }
       actions={actions}
     >
+      <ReconciliationStatus />
       <QueryState query={query}>
         {() =>
           dashboard ? (

@@ -28,10 +28,15 @@ export function claimShareAward(
   now: Date,
 ): Promise<number> {
   return db.transaction().execute(async trx => {
-    const {isReregistered} = await lockWalker(trx, walkerId);
-    if (isReregistered) {
+    const {isReregistered, sharedAt} = await lockWalker(trx, walkerId);
+    if (isReregistered || sharedAt) {
       return 0;
     }
+    await trx
+      .updateTable('walkers')
+      .set({sharedAt: now})
+      .where('id', '=', walkerId)
+      .execute();
     const {postedAmount} = await postLedgerEntry(
       trx,
       {walkerId, kind: 'share', refId: 'share', amount: SHARE_POINTS},

@@ -65,6 +65,11 @@ export async function saveProfile(
       .execute();
 
     if (!previous && !walker.isReregistered && city.welcomePoints > 0) {
+      await trx
+        .updateTable('walkers')
+        .set({welcomedAt: now, welcomePoints: city.welcomePoints})
+        .where('id', '=', walkerId)
+        .execute();
       await postLedgerEntry(
         trx,
         {

@@ -26,11 +26,13 @@ export const SYNC_STEPS_SQL = `
     select id, steps_earn_after from walkers where id = $1 for no key update
   ),
   raised_days as (
-    insert into daily_steps as stored (walker_id, date, steps, source, synced_at)
-    select walker.id, day.date, day.steps, day.source, $2
+    insert into daily_steps as stored (walker_id, date, steps, source, synced_at, earning_steps)
+    select walker.id, day.date, day.steps, day.source, $2,
+      case when day.date < $8 or day.date <= walker.steps_earn_after then 0 end
     from walker, unnest($3::date[], $4::integer[], $5::step_source[]) as day (date, steps, source)
     on conflict (walker_id, date) do update
-      set steps = excluded.steps, source = excluded.source, synced_at = excluded.synced_at
+      set steps = excluded.steps, source = excluded.source, synced_at = excluded.synced_at,
+        earning_steps = case when excluded.earning_steps = 0 then coalesce(stored.earning_steps, stored.steps) end
       where excluded.steps > stored.steps and stored.correction_reason is null
     returning date, steps
   ),

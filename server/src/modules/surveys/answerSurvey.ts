@@ -78,6 +78,7 @@ export function answerSurvey(
         walkerId,
         surveyId,
         answers: JSON.stringify(answers),
+        pointsAwarded: survey.points,
         createdAt: now,
       })
       .execute();
