@@ -10,8 +10,13 @@ import {
   suspendWalker,
 } from '../../support/drawRecords';
 import {auditBackofficePage} from '../support/auditBackofficePage';
-import {auditScreen} from '../support/auditScreen';
-import {clickButton, clickLink, openBackoffice} from '../support/backoffice';
+import {auditScreen, waitForStableLayout} from '../support/auditScreen';
+import {
+  clickButton,
+  clickLink,
+  expectNoWcagViolations,
+  openBackoffice,
+} from '../support/backoffice';
 import {expect, test} from '../support/browserTest';
 import {fillDelivery} from '../support/draws';
 
@@ -103,8 +108,14 @@ test("the console's dispatch page passes the audit", async ({page, server}) => {
   await openBackoffice(page, server, {path: `/draws/${reward.id}/show`});
   await clickLink(page, '発送の状況を見る');
   await expect(page.getByRole('cell', {name: /^発送待ち/})).toBeVisible();
-  await auditBackofficePage(page, 'prizes');
   await clickButton(page, 'お届け先を表示');
   await expect(page.getByRole('dialog')).toContainText('〒012-3456');
-  await auditBackofficePage(page, 'prize-address');
+  // The dialog covers the theme switch.
+  for (const colorScheme of ['dark', 'light']) {
+    await page.emulateMedia({colorScheme});
+    await waitForStableLayout(page);
+    await expectNoWcagViolations(page);
+  }
+  await clickButton(page, 'キャンセル');
+  await auditBackofficePage(page, 'prizes');
 });
