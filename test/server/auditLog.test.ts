@@ -65,5 +65,5 @@ test('the export has a byte order mark, CRLF and no formulas', async ({
     newline: '\r\n',
     skipEmptyLines: true,
   });
-  expect(data.map(row => row.対象)).toEqual(['髙橋', "'=1+1", 'a,"b"']);
+  expect(data.map(row => row.対象)).toEqual(['髙橋', '\t=1+1', 'a,"b"']);
 });

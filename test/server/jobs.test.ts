@@ -5,6 +5,7 @@ import {openDatabase} from '../../server/src/db/database';
 import {JOBS} from '../../server/src/jobs';
 import {enqueueJob} from '../../server/src/jobs/enqueueJob';
 import {purgeExpiredJob} from '../../server/src/jobs/purgeExpired';
+import {unlockAbandonedJobs} from '../../server/src/jobs/recovery';
 import {startJobRunner} from '../../server/src/jobs/runner';
 import {startRequests} from '../support/concurrency';
 import {test} from '../support/serverTest';
@@ -116,6 +117,33 @@ test('a job that throws stays queued for a retry', async ({server}) => {
       POLL_OPTIONS,
     )
     .toBe(1);
+});
+
+test('a long job stays locked while its server sends heartbeats', async ({
+  server,
+}) => {
+  let finishJob;
+  const job = createRecordingJob({
+    run: () => new Promise(resolve => (finishJob = resolve)),
+  });
+  const stopRunners = await startRunners(server, [job]);
+  await enqueueJob(server.db, job);
+  await expect
+    .poll(() => countRows(server, 'job_heartbeats'), POLL_OPTIONS)
+    .toBe(1);
+  await server.context.pool.query(
+    "update graphile_worker._private_jobs set locked_at = now() - interval '1 hour'",
+  );
+
+  await unlockAbandonedJobs(server.db);
+  const lockedCount = await countRows(
+    server,
+    'graphile_worker.jobs where locked_by is not null and attempts = 1',
+  );
+  finishJob();
+  await stopRunners();
+
+  expect(lockedCount).toBe(1);
 });
 
 test('the purge deletes an expired code and keeps a valid session', async ({

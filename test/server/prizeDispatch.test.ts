@@ -88,7 +88,7 @@ test('the export lists claimed prizes, with formulas escaped', async ({
 }) => {
   await claimPrize(draw.winner, draw.reward, {name: '髙橋', address: '=1+1'});
   expect(await exportCsv(server)).toBe(
-    `${CSV_HEADER}新米5kg,${draw.order[0]},髙橋,012-3456,"'=1+1",090-1234-5678\r\n`,
+    `${CSV_HEADER}新米5kg,${draw.order[0]},髙橋,012-3456,"\t=1+1",090-1234-5678\r\n`,
   );
 });
 

@@ -9,13 +9,14 @@ import {connectDatabase} from '../support/connectDatabase';
 import {
   buildProductionServer,
   readJsonFile,
+  SECRET_KEY,
   startNodeProcess,
+  startServerProcess,
 } from '../support/productionServer';
 import {startSmtpServer} from '../support/smtpServer';
 import {insertSignedInStaff} from '../support/testServer';
 
 const CONTACT = 'walker@example.com';
-const SECRET_KEY = 'k'.repeat(32);
 
 let build;
 
@@ -29,22 +30,14 @@ async function startServer() {
   const database = await createScratchDatabase('test');
   onTestFinished(database.drop);
   const smtpServer = await startSmtpServer();
-  const serverProcess = startNodeProcess(build.directory, ['main.js'], {
-    DATABASE_URL: database.url,
-    SECRET_KEY,
-    PUBLIC_URL: 'http://localhost',
-    SMTP_URL: `smtp://127.0.0.1:${smtpServer.port}`,
-    MAIL_FROM: 'walk@example.jp',
-    PORT: '0',
-    METRICS_PORT: '0',
-    LOAD_SHEDDING: 'false',
-  });
-  const [, url] = await serverProcess.waitForOutput(
-    /Server listening at ([^"]+)/,
+  const serverProcess = await startServerProcess(
+    build.directory,
+    database.url,
+    smtpServer.port,
   );
 
   function postJson(path, body) {
-    return fetch(url + path, {
+    return fetch(serverProcess.url + path, {
       method: 'POST',
       headers: {'content-type': 'application/json'},
       body: JSON.stringify(body),
@@ -58,7 +51,6 @@ async function startServer() {
 
   return {
     ...serverProcess,
-    url,
     databaseUrl: database.url,
     requestCode,
     submitCode: code => postJson('/v1/sign-in', {contact: CONTACT, code}),

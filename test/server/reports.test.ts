@@ -264,7 +264,7 @@ test('an export holding 髙橋 and =1+1 is UTF-8 with a byte-order mark and has 
   expect(parseCsvRows(response.body).map(row => row[0])).toEqual([
     '学校',
     '髙橋',
-    "'=1+1",
+    '\t=1+1',
   ]);
 });
 

@@ -173,6 +173,6 @@ test('the CSV keeps school names as text', async ({server, walker}) => {
     headers,
   });
   expect(body.split('\r\n')[1]).toBe(
-    `2026,確定,B1,"'=髙橋小学校",受付中,1,1000,0,,100`,
+    `2026,確定,B1,"\t=髙橋小学校",受付中,1,1000,0,,100`,
   );
 });

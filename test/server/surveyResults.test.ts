@@ -103,7 +103,7 @@ test('exported written answers stay text', async ({server}) => {
     [1, [0, null, 3, '=1+1']],
   ]);
   const rows = parseCsvRows((await api.exportTextAnswers(request)).body);
-  expect(rows.slice(1, 3)).toEqual([["'=1+1"], ['髙橋']]);
+  expect(rows.slice(1, 3)).toEqual([['\t=1+1'], ['髙橋']]);
 });
 
 test('a draft is not among the surveys with results', async ({server}) => {

@@ -9,6 +9,8 @@ import {writePackageFiles} from '../../scripts/serverBuild/writePackageFiles';
 
 const OUTPUT_TIMEOUT_MS = 50_000;
 
+export const SECRET_KEY = 'k'.repeat(32);
+
 export async function readJsonFile(directory, fileName) {
   return JSON.parse(await readFile(path.join(directory, fileName), 'utf8'));
 }
@@ -60,4 +62,23 @@ export function startNodeProcess(directory, nodeArguments, environment = {}) {
     waitForOutput: pattern =>
       vi.waitFor(() => matchOutput(pattern), OUTPUT_TIMEOUT_MS),
   };
+}
+
+/** Starts the build's main.js on a free loopback port. */
+export async function startServerProcess(directory, databaseUrl, smtpPort) {
+  const serverProcess = startNodeProcess(directory, ['main.js'], {
+    DATABASE_URL: databaseUrl,
+    SECRET_KEY,
+    PUBLIC_URL: 'http://localhost',
+    SMTP_URL: `smtp://127.0.0.1:${smtpPort}`,
+    MAIL_FROM: 'walk@example.jp',
+    PORT: '0',
+    METRICS_PORT: '0',
+    LOAD_SHEDDING: 'false',
+    MAX_REQUESTS_PER_MINUTE: '1000000',
+  });
+  const [, url] = await serverProcess.waitForOutput(
+    /Server listening at ([^"]+)/,
+  );
+  return {...serverProcess, url};
 }

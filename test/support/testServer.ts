@@ -1,4 +1,5 @@
 import {randomUUID} from 'node:crypto';
+import {CSRF_HEADER} from '@michikusa/core/contract/staff/session';
 import {pino} from 'pino';
 import {createScratchDatabase} from '../../dev/database/databases';
 import {createOutbox, findSignInCode} from '../../dev/server/outbox';
@@ -6,7 +7,6 @@ import {buildServer} from '../../server/src/buildServer';
 import {createDatabase, createPool} from '../../server/src/db/database';
 import {
   createStaffSession,
-  CSRF_HEADER,
   STAFF_SESSION_COOKIE,
 } from '../../server/src/modules/staff/sessions';
 import {createManualClock} from '../fakes/manualClock';

@@ -37,6 +37,8 @@ export const MAX_AMOUNT = 1_000_000;
 const MIN_YEAR = 2000;
 const MAX_YEAR = 2999;
 const YEAR_RANGE_MESSAGE = `Year must be ${MIN_YEAR} to ${MAX_YEAR}`;
+// ISO 8601 allows longer fractions and larger offsets than PostgreSQL reads.
+const SUPPORTED_TIME_SUFFIX = /:\d\d(\.\d{1,9})?(Z|[+-](0\d|1[0-4]):\d\d)$/;
 
 function hasSupportedYear(isoText: string): boolean {
   const year = Number(isoText.slice(0, 4));
@@ -53,6 +55,10 @@ export const dateSchema = z.iso
   .refine(hasSupportedYear, YEAR_RANGE_MESSAGE);
 export const timestampSchema = z.iso
   .datetime({offset: true})
+  .regex(
+    SUPPORTED_TIME_SUFFIX,
+    'At most 9 decimal places and an offset under 15 hours are allowed',
+  )
   .refine(hasSupportedYear, YEAR_RANGE_MESSAGE);
 export const fiscalYearSchema = z.coerce
   .number<number>()

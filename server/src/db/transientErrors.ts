@@ -6,6 +6,7 @@ const TRANSIENT_SQLSTATE_PREFIXES = [
   '25P03', // idle-in-transaction timeout
   '40', // serialisation failure or deadlock
   '53', // insufficient resources, such as too many connections
+  '55000', // object not in prerequisite state, such as a database closed to connections
   '55P03', // lock timeout
   '57', // statement timeout, shutdown or start-up
 ];

@@ -13,11 +13,17 @@ export interface CsvExport {
 
 // Without it, Japanese Excel reads the file as Shift_JIS.
 const BYTE_ORDER_MARK = '\ufeff';
-// Papa Parse's own pattern misses multi-line cells and the full-width signs that Japanese Excel accepts.
-const FORMULA_PREFIX = /^[=+\-@\t\r＝＋－＠]/;
+// Japanese Excel also starts a formula at a full-width sign.
+const FORMULA_PREFIX = /^\s*[=+\-@＝＋－＠]/;
 
+function isFormulaText(cell: unknown): boolean {
+  return typeof cell === 'string' && FORMULA_PREFIX.test(cell);
+}
+
+/** A tab inside the quotes is OWASP's mitigation for Excel, which would display an apostrophe. */
 function formatCsvLine(row: CsvRow): string {
-  return `${Papa.unparse([row], {escapeFormulae: FORMULA_PREFIX})}\r\n`;
+  const cells = row.map(cell => (isFormulaText(cell) ? `\t${cell}` : cell));
+  return `${Papa.unparse([cells], {quotes: isFormulaText})}\r\n`;
 }
 
 async function* generateCsvLines({header, rows}: CsvExport) {

@@ -3,6 +3,7 @@ import type {JobDefinition} from './job';
 
 const EXPIRING_TABLES = [
   'deletedAccounts',
+  'exportLinks',
   'rateLimits',
   'sessions',
   'signInCodes',

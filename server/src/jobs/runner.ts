@@ -1,3 +1,4 @@
+import {EventEmitter} from 'node:events';
 import {DAY_MS} from '@michikusa/core/rules/calendar';
 import {
   Logger,
@@ -6,10 +7,12 @@ import {
   type CronItem,
   type Runner,
   type TaskList,
+  type WorkerEvents,
 } from 'graphile-worker';
 import type {ServerContext} from '../context';
 import {JOBS} from '.';
 import type {JobDefinition} from './job';
+import {registerJobRecovery} from './recovery';
 
 // Expiry and the rankings start on the same tick; a third worker keeps short jobs from waiting for them.
 const JOB_CONCURRENCY = 3;
@@ -45,9 +48,14 @@ export function startJobRunner(
   context: ServerContext,
   jobs = JOBS,
 ): Promise<Runner> {
+  const events: WorkerEvents = new EventEmitter();
+  registerJobRecovery(events, context);
   return run({
     ...buildRunnerOptions(context, jobs),
+    events,
     concurrency: JOB_CONCURRENCY,
     parsedCronItems: parseCronItems(buildCronItems(jobs)),
+    // Only batched results are retried. Otherwise a job that ends during a database outage crashes the process.
+    preset: {worker: {completeJobBatchDelay: 0, failJobBatchDelay: 0}},
   });
 }

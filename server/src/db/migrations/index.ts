@@ -11,6 +11,7 @@ import reports from './010_reports';
 import draws from './011_draws';
 import settlement from './012_settlement';
 import reconciliation from './013_reconciliation';
+import jobHeartbeats from './014_job_heartbeats';
 
 /** SQL scripts, applied in name order. A released script is never edited; add another. */
 export const MIGRATION_SCRIPTS: Record<string, string> = {
@@ -27,4 +28,5 @@ export const MIGRATION_SCRIPTS: Record<string, string> = {
   '011_draws': draws,
   '012_settlement': settlement,
   '013_reconciliation': reconciliation,
+  '014_job_heartbeats': jobHeartbeats,
 };

@@ -9,6 +9,18 @@ function buildSectionQueries(db: Database, walkerId: string) {
       .select(['date', 'steps', 'source', 'syncedAt', 'correctionReason'])
       .where('walkerId', '=', walkerId)
       .orderBy('date'),
+    stepCorrections: db
+      .selectFrom('stepCorrections')
+      .select([
+        'date',
+        'previousSteps',
+        'steps',
+        'amount',
+        'reason',
+        'createdAt',
+      ])
+      .where('walkerId', '=', walkerId)
+      .orderBy('sequence'),
     weightEntries: db
       .selectFrom('weightEntries')
       .select(['date', 'weightKg'])
@@ -31,6 +43,17 @@ function buildSectionQueries(db: Database, walkerId: string) {
         'fiscalYear',
         'createdAt',
       ])
+      .where('walkerId', '=', walkerId)
+      .orderBy('createdAt'),
+    standingDonations: db
+      .selectFrom('standingDonations')
+      .leftJoin('schools', 'schools.id', 'schoolId')
+      .select(['name as school', 'createdAt'])
+      .where('walkerId', '=', walkerId),
+    ticketUses: db
+      .selectFrom('rewardEntries')
+      .innerJoin('rewards', 'rewards.id', 'rewardId')
+      .select(['title', 'tickets', 'isAgeConfirmed', 'createdAt'])
       .where('walkerId', '=', walkerId)
       .orderBy('createdAt'),
     drawEntries: db
@@ -87,8 +110,30 @@ function buildSectionQueries(db: Database, walkerId: string) {
       .selectFrom('memberships')
       .innerJoin('groups', 'groups.id', 'groupId')
       .select(['name', 'kind', 'joinedAt'])
+      .select(eb =>
+        eb('ownerId', 'is not distinct from', walkerId).as('isOwner'),
+      )
       .where('walkerId', '=', walkerId)
       .orderBy('joinedAt'),
+    readNotices: db
+      .selectFrom('noticeReads')
+      .innerJoin('notices', 'notices.id', 'noticeId')
+      .select(['title', 'publishAt'])
+      .where('walkerId', '=', walkerId)
+      .orderBy('publishAt'),
+    submittedNameReports: db
+      .selectFrom('nameReports')
+      .select(['createdAt', 'resolvedAt'])
+      .select(eb => eb('groupId', 'is not', null).as('isGroupName'))
+      .where('reporterId', '=', walkerId)
+      .orderBy('createdAt'),
+    // A pending recovery would reveal the owner's new contact to whoever holds the lost phone.
+    recoveries: db
+      .selectFrom('accountRecoveries')
+      .select(['oldContact', 'newContact', 'identityCheck', 'decidedAt'])
+      .where('walkerId', '=', walkerId)
+      .where('outcome', '=', 'approved')
+      .orderBy('decidedAt'),
   };
 }
 
@@ -101,8 +146,14 @@ export function collectAccountData(
     .transaction()
     .setIsolationLevel('repeatable read')
     .execute(async trx => {
+      const account = await getAccount(trx, walkerId);
+      const accountState = await trx
+        .selectFrom('walkers')
+        .select(['language', 'suspendedAt'])
+        .where('id', '=', walkerId)
+        .executeTakeFirstOrThrow();
       const sections: Record<string, unknown> = {
-        account: await getAccount(trx, walkerId),
+        account: {...account, ...accountState},
       };
       for (const [name, query] of Object.entries(
         buildSectionQueries(trx, walkerId),

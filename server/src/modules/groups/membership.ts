@@ -10,6 +10,20 @@ export function lockGroup(trx: DatabaseTransaction, groupId: string) {
     .executeTakeFirst();
 }
 
+async function deleteGroup(
+  trx: DatabaseTransaction,
+  groupId: string,
+): Promise<void> {
+  await trx.deleteFrom('groups').where('id', '=', groupId).execute();
+  // The name is a walker's own text, so its copies in the audit log must not outlive the group.
+  await trx
+    .updateTable('auditEvents')
+    .set({targetLabel: null})
+    .where('action', 'in', ['reportedNames.dismiss', 'reportedNames.reset'])
+    .where('targetId', '=', groupId)
+    .execute();
+}
+
 /** The earliest member becomes the owner, suspended ones last. An empty group is deleted. */
 async function transferOwnership(
   trx: DatabaseTransaction,
@@ -32,7 +46,7 @@ async function transferOwnership(
       .where('id', '=', groupId)
       .execute();
   } else {
-    await trx.deleteFrom('groups').where('id', '=', groupId).execute();
+    await deleteGroup(trx, groupId);
   }
 }
 

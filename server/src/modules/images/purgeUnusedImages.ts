@@ -19,6 +19,7 @@ export async function purgeUnusedImages(
         union all select image_id from rewards
         union all select image_id from courses
         union all select (jsonb_array_elements(milestones)->>'imageId')::uuid from courses
+        union all select (jsonb_array_elements(photos)->>'imageId')::uuid from notices
       ) as used
       where used.image_id = images.id
     )

@@ -8,7 +8,6 @@ import type {Database} from '../../db/database';
 import {generateToken, hashSecret, hashToken} from '../../security/secrets';
 
 export const STAFF_SESSION_COOKIE = 'michikusa_staff';
-export {CSRF_HEADER};
 
 const STAFF_SESSION_LIFETIME_MS = 12 * HOUR_MS;
 
