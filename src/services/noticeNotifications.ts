@@ -57,6 +57,11 @@ export async function notifyNewNotices({
     void queryClient.invalidateQueries();
   }
   for (const notice of newNotices.filter(({isRead}) => !isRead).reverse()) {
-    await notifier.show(notice.title, notice.excerpt, `notices/${notice.id}`);
+    const collection = notice.isSchoolReport ? 'school-reports' : 'notices';
+    await notifier.show(
+      notice.title,
+      notice.excerpt,
+      `${collection}/${notice.id}`,
+    );
   }
 }

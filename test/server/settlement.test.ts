@@ -176,3 +176,11 @@ test('the CSV keeps school names as text', async ({server, walker}) => {
     `2026,確定,B1,"\t=髙橋小学校",受付中,1,1000,0,,100`,
   );
 });
+
+test('the plan keeps the target of a school that has closed', async ({
+  server,
+}) => {
+  const school = await insertSchool(server.db, {isActive: false});
+  const targets = [{schoolId: school.id, targetYen: 900}];
+  expect(await savePlan(server, {targets})).toMatchObject({targets});
+});

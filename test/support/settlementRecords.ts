@@ -1,4 +1,7 @@
+import {staffSchoolReportRoutes} from '@michikusa/core/contract/staff/schoolReports';
 import {settlementRoutes} from '@michikusa/core/contract/staff/settlement';
+import {insertIllustration} from '../../dev/demo/images';
+import {REPORT_ILLUSTRATIONS} from '../../dev/demo/reportIllustrations';
 import {endPastYears} from '../../server/src/modules/yearEnd/endPastYears';
 import {donatePoints} from './givingRecords';
 import {grantPoints} from './records';
@@ -67,4 +70,28 @@ export function updateSchool({db}, school, columns) {
     .set(columns)
     .where('id', '=', school.id)
     .execute();
+}
+
+export async function publishReport(server, school, overrides = {}) {
+  const editor = await server.createStaff('editor');
+  return editor.sendRequest(staffSchoolReportRoutes.create, {
+    body: {
+      schoolId: school.id,
+      fiscalYear: FISCAL_YEAR,
+      title: '絵本を買いました',
+      body: 'ありがとうございました。',
+      photos: [],
+      status: 'published',
+      publishAt: null,
+      ...overrides,
+    },
+  });
+}
+
+export async function insertPhoto(server, name, caption) {
+  const imageId = await insertIllustration(
+    server.context,
+    REPORT_ILLUSTRATIONS[name],
+  );
+  return {imageId, caption};
 }

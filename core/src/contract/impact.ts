@@ -19,9 +19,14 @@ const reportSummarySchema = z.object({
 });
 export type ReportSummary = z.infer<typeof reportSummarySchema>;
 
+export const reportPhotoSchema = z.object({
+  imageId: z.string(),
+  caption: z.string(),
+});
+
 const schoolReportSchema = reportSummarySchema.extend({
   body: z.string(),
-  photos: z.array(z.object({imageId: z.string(), caption: z.string()})),
+  photos: z.array(reportPhotoSchema),
 });
 export type SchoolReport = z.infer<typeof schoolReportSchema>;
 

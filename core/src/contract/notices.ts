@@ -15,6 +15,8 @@ const noticeFieldsSchema = z.object({
   imageUrl: z.string().nullable(),
   publishedAt: z.string(),
   isRead: z.boolean(),
+  /** If true, `id` also identifies a school report. */
+  isSchoolReport: z.boolean().optional(),
 });
 
 const noticeSummarySchema = noticeFieldsSchema.extend({excerpt: z.string()});

@@ -16,7 +16,9 @@ export function DonateScreen({route}: ScreenProps<'Donate'>) {
   return (
     <SchoolPicker
       title={t('give.schools.title')}
-      onSelect={schoolId => navigation.navigate('DonationAmount', {schoolId})}
+      onSelect={school =>
+        navigation.navigate('DonationAmount', {schoolId: school?.id ?? null})
+      }
     >
       <PendingRequestBanner />
     </SchoolPicker>

@@ -19,7 +19,7 @@ export function DonationResultScreen({route}: ScreenProps<'DonationResult'>) {
   const {t} = useTranslation();
   const navigation = useAppNavigation();
   const {schoolName, receipt} = route.params;
-  const {points, ticketsIssued, balance} = receipt;
+  const {schoolId, points, ticketsIssued, balance} = receipt;
 
   return (
     <Screen
@@ -73,6 +73,15 @@ export function DonationResultScreen({route}: ScreenProps<'DonationResult'>) {
         )}
       </Card>
       <StandingDonationOffer />
+      {schoolId !== null && (
+        <PillButton
+          variant="text"
+          label={t('impact.school.open')}
+          onPress={() =>
+            navigation.navigate('School', {id: schoolId}, {pop: true})
+          }
+        />
+      )}
     </Screen>
   );
 }

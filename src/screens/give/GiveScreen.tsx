@@ -1,6 +1,7 @@
 import LampOn from 'iconsax-react-nativejs/dist/esm/LampOn';
 import Lovely from 'iconsax-react-nativejs/dist/esm/Lovely';
 import RepeatCircle from 'iconsax-react-nativejs/dist/esm/RepeatCircle';
+import Teacher from 'iconsax-react-nativejs/dist/esm/Teacher';
 import {useTranslation} from 'react-i18next';
 import {Card} from '../../components/cards/Card';
 import {ListRow} from '../../components/cards/ListRow';
@@ -11,6 +12,7 @@ import {useAppNavigation} from '../../navigation/useAppNavigation';
 import {refreshQueries} from '../../runtime/queryClient';
 import {useRuntime} from '../../utils/hooks/common/useRuntime';
 import {usePointSummary} from '../../utils/hooks/points/usePointSummary';
+import {SchoolShelf} from '../impact/components/SchoolShelf';
 import {PendingRequestBanner} from './components/PendingRequestBanner';
 import {RecentLedger} from './components/RecentLedger';
 import {RewardShelf} from './components/RewardShelf';
@@ -36,6 +38,7 @@ export function GiveScreen() {
             <WalletCard summary={summary} />
             <TicketCard tickets={summary.tickets} />
             <RewardShelf />
+            <SchoolShelf />
             <RecentLedger />
           </>
         )}
@@ -46,6 +49,13 @@ export function GiveScreen() {
           hue="lime"
           title={t('give.earning.title')}
           onPress={() => navigation.navigate('EarningGuide')}
+        />
+        <ListRow
+          icon={Teacher}
+          hue="violet"
+          title={t('impact.schools.title')}
+          subtitle={t('impact.schools.hint')}
+          onPress={() => navigation.navigate('Schools')}
         />
         <ListRow
           icon={Lovely}

@@ -2,11 +2,11 @@ import type {School} from '@michikusa/core/contract/schools';
 import {normalizeSearchText} from '@michikusa/core/rules/typedText';
 
 /** The schools whose name, reading or ward contains every word of `query`. */
-export function searchSchools(
-  schools: School[],
+export function searchSchools<Item extends School>(
+  schools: Item[],
   query: string,
   getWardName = (ward: string) => ward,
-): School[] {
+): Item[] {
   const words = query.split(/\s+/).map(normalizeSearchText);
   return schools.filter(({name, nameKana, ward}) => {
     const wardNames = ward ? [ward, getWardName(ward)] : [];

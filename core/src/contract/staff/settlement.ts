@@ -41,7 +41,7 @@ const planSchema = z.object({
   ...termsFields,
   version: z.int(),
   defaultTargetYen: z.int().nullable(),
-  /** One per active school. */
+  /** One per school that is active or has its own target. */
   targets: z.array(
     z.object({
       schoolId: z.string(),

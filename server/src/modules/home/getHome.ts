@@ -31,7 +31,7 @@ const HOME_SQL = `
       order by date desc limit 1
     ) as "latestWeightKg",
     (
-      select count(*) from notices
+      select count(*) from list_addressed_notices($1) as notices
       where publish_at <= $5
         and not exists (select from notice_reads where walker_id = $1 and notice_id = notices.id)
     ) as "unreadNoticeCount"

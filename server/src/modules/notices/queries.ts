@@ -11,8 +11,17 @@ import {requireFound} from '../../http/requireFound';
 
 const EXCERPT_LENGTH = 120;
 
-export function selectPublishedNotices({db, clock}: ServerContext) {
-  return db.selectFrom('notices').where('publishAt', '<=', clock.now());
+/** The city's notices, and the school reports addressed to `walkerId`. */
+export function selectPublishedNotices(
+  {db, clock}: ServerContext,
+  walkerId: string,
+) {
+  return db
+    .selectFrom('notices')
+    .where('publishAt', '<=', clock.now())
+    .where(
+      sql<boolean>`id in (select id from list_addressed_notices(${walkerId}))`,
+    );
 }
 
 function buildReadCondition(walkerId: string) {
@@ -20,19 +29,38 @@ function buildReadCondition(walkerId: string) {
 }
 
 function selectNoticeFields(context: ServerContext, walkerId: string) {
-  return selectPublishedNotices(context)
+  return selectPublishedNotices(context, walkerId)
     .select(['id', 'title', 'imageId', 'publishAt'])
+    .select(
+      sql<
+        string | null
+      >`(select name from schools where id = notices.school_id)`.as(
+        'schoolName',
+      ),
+    )
     .select(buildReadCondition(walkerId).as('isRead'))
     .$narrowType<{publishAt: NotNull}>();
 }
 
-function toNoticeFields<Row extends {imageId: string | null; publishAt: Date}>({
+interface NoticeRow {
+  title: string;
+  schoolName: string | null;
+  imageId: string | null;
+  publishAt: Date;
+}
+
+function toNoticeFields<Row extends NoticeRow>({
+  title,
+  schoolName,
   imageId,
   publishAt,
   ...fields
 }: Row) {
   return {
     ...fields,
+    ...(schoolName === null
+      ? {title}
+      : {title: `【${schoolName}】${title}`, isSchoolReport: true}),
     imageUrl: getImageUrl(imageId),
     publishedAt: publishAt.toISOString(),
   };
@@ -53,7 +81,7 @@ export async function listNotices(
     .orderBy('id', 'desc')
     .limit(NOTICE_PAGE_SIZE + 1)
     .execute();
-  const {unreadCount} = await selectPublishedNotices(context)
+  const {unreadCount} = await selectPublishedNotices(context, walkerId)
     .select(({fn}) => fn.countAll<number>().as('unreadCount'))
     .where(({not}) => not(buildReadCondition(walkerId)))
     .executeTakeFirstOrThrow();

@@ -24,13 +24,17 @@ async function insertReads(
   });
 }
 
-/** Has no effect on a notice that is not published. */
+/** Has no effect on a notice that is not published, or not addressed to `walkerId`. */
 export function markNoticeRead(
   context: ServerContext,
   walkerId: string,
   noticeId: string,
 ): Promise<void> {
-  const notices = selectPublishedNotices(context).where('id', '=', noticeId);
+  const notices = selectPublishedNotices(context, walkerId).where(
+    'id',
+    '=',
+    noticeId,
+  );
   return insertReads(context, walkerId, notices);
 }
 
@@ -42,6 +46,10 @@ export function markAllNoticesRead(
   return insertReads(
     context,
     walkerId,
-    selectPublishedNotices(context).where('publishAt', '<=', publishedUntil),
+    selectPublishedNotices(context, walkerId).where(
+      'publishAt',
+      '<=',
+      publishedUntil,
+    ),
   );
 }

@@ -44,7 +44,7 @@ export async function getPlan(db: Database, fiscalYear: number): Promise<Plan> {
   const terms = await getPlanTerms(db, fiscalYear);
   const targets = await selectSchoolsWithTargets(db, fiscalYear)
     .select(['id as schoolId', 'name as schoolName', 'targetYen'])
-    .where('isActive', '=', true)
+    .where(eb => eb('isActive', '=', true).or('targetYen', 'is not', null))
     .execute();
   return {...terms, targets};
 }

@@ -7,6 +7,7 @@ import {recordAuditEvent} from '../auditLog/recordAuditEvent';
 import {buildSettlementCsv} from './buildSettlementCsv';
 import {getForecast} from './getForecast';
 import {getPlan, savePlan} from './plans';
+import {addSchoolReportRoutes} from './schoolReports';
 import {approveSettlement, getSettlement} from './settlements';
 import {listYears} from './years';
 
@@ -19,6 +20,7 @@ export function registerSettlementRoutes(
 ): void {
   const {db, clock} = context;
 
+  addSchoolReportRoutes(app, context);
   addRoute(app, settlementRoutes.listYears, async () => ({
     years: await listYears(db, clock.now()),
   }));

@@ -1,3 +1,4 @@
+import type {School} from '@michikusa/core/contract/schools';
 import SearchNormal1 from 'iconsax-react-nativejs/dist/esm/SearchNormal1';
 import {useState, type ReactNode} from 'react';
 import {useTranslation} from 'react-i18next';
@@ -5,15 +6,18 @@ import {View} from 'react-native';
 import {AppText} from '../../../components/AppText';
 import {Card} from '../../../components/cards/Card';
 import {QueryView} from '../../../components/feedback/QueryView';
+import {OptionRow} from '../../../components/form/OptionRow';
 import {TextBox} from '../../../components/form/TextBox';
 import {InnerHeader} from '../../../components/layout/InnerHeader';
 import {ListScreen} from '../../../components/layout/ListScreen';
 import {Tag} from '../../../components/Tag';
 import {TopTabs} from '../../../components/TopTabs';
+import {sortFurthestFirst} from '../../../utils/helpers/schoolProgress';
 import {searchSchools} from '../../../utils/helpers/schoolSearch';
 import {useLastDonatedSchool} from '../../../utils/hooks/schools/useLastDonatedSchool';
 import {useSchools} from '../../../utils/hooks/schools/useSchools';
 import {useWardName} from '../../../utils/hooks/schools/useWardName';
+import {SchoolCard} from '../../impact/components/SchoolCard';
 import {SchoolRow} from './SchoolRow';
 
 const ALL_WARDS = '';
@@ -21,16 +25,23 @@ const ALL_WARDS = '';
 interface SchoolPickerProps {
   title: string;
   /** Receives null for "no school". */
-  onSelect: (schoolId: string | null) => void;
+  onSelect: (school: School | null) => void;
+  isNoSchoolOffered?: boolean;
   /** Shown above the search field. */
   children?: ReactNode;
 }
 
 /** A whole screen that lists the schools, searchable by name, reading and ward. */
-export function SchoolPicker({title, onSelect, children}: SchoolPickerProps) {
+export function SchoolPicker({
+  title,
+  onSelect,
+  isNoSchoolOffered = true,
+  children,
+}: SchoolPickerProps) {
   const {t} = useTranslation();
   const [searchText, setSearchText] = useState('');
   const [selectedWard, setSelectedWard] = useState(ALL_WARDS);
+  const [isFurthestFirst, setIsFurthestFirst] = useState(false);
   const schoolsQuery = useSchools();
   const lastSchool = useLastDonatedSchool();
   const getWardName = useWardName();
@@ -50,12 +61,10 @@ export function SchoolPicker({title, onSelect, children}: SchoolPickerProps) {
     <ListScreen
       hue="violet"
       header={<InnerHeader title={title} />}
-      items={listedSchools}
+      items={isFurthestFirst ? sortFurthestFirst(listedSchools) : listedSchools}
       getItemKey={school => school.id}
       renderItem={school => (
-        <Card onPress={() => onSelect(school.id)}>
-          <SchoolRow school={school} />
-        </Card>
+        <SchoolCard school={school} onPress={() => onSelect(school)} />
       )}
     >
       {children}
@@ -75,16 +84,26 @@ export function SchoolPicker({title, onSelect, children}: SchoolPickerProps) {
       {!isSearching && (
         <>
           {lastSchool && (
-            <Card onPress={() => onSelect(lastSchool.id)}>
+            <Card onPress={() => onSelect(lastSchool)}>
               <SchoolRow
                 school={lastSchool}
                 trailing={<Tag hue="violet" label={t('give.schools.last')} />}
               />
             </Card>
           )}
-          <Card onPress={() => onSelect(null)}>
-            <SchoolRow school={null} />
-          </Card>
+          {isNoSchoolOffered && (
+            <Card onPress={() => onSelect(null)}>
+              <SchoolRow school={null} />
+            </Card>
+          )}
+          {schools.some(school => school.targetYen !== null) && (
+            <OptionRow
+              role="checkbox"
+              label={t('impact.schools.furthestFirst')}
+              isChecked={isFurthestFirst}
+              onPress={() => setIsFurthestFirst(!isFurthestFirst)}
+            />
+          )}
           {wards.length > 1 && (
             <TopTabs
               tabs={[

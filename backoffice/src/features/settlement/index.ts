@@ -1,5 +1,0 @@
-import type {Feature} from '../feature';
-import en from './en.json';
-import ja from './ja.json';
-
-export const settlementFeature: Feature = {translations: {ja, en}};
