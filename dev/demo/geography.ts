@@ -17,6 +17,7 @@ export const WARDS = [
 ];
 
 const METERS_PER_DEGREE = EARTH_RADIUS_M * toRadians(1);
+const COORDINATE_DECIMALS = 6;
 
 /** Metres east and north of an origin. */
 export type Offset = readonly [eastM: number, northM: number];
@@ -33,5 +34,9 @@ export function addOffset(
 }
 
 export function toCityCoordinate(offset: Offset): Coordinate {
-  return addOffset(CITY_CENTER, offset);
+  const {lat, lng} = addOffset(CITY_CENTER, offset);
+  return {
+    lat: Number(lat.toFixed(COORDINATE_DECIMALS)),
+    lng: Number(lng.toFixed(COORDINATE_DECIMALS)),
+  };
 }

@@ -11,7 +11,7 @@ import {getStableRandom, pickItem} from './random';
 import {WALKER_LOGINS} from './walkerLogins';
 
 const CLOSING_HOUR = 17;
-const RESPONSE_RATE = 0.2;
+const RESPONSE_RATE = 0.5;
 
 interface DemoSurvey {
   title: string;

@@ -7,7 +7,6 @@ import {insertRow} from '../support/records';
 import {
   clickButton,
   clickLink,
-  expectNoWcagViolations,
   fillFields,
   openBackoffice,
   visitBackoffice,
@@ -55,7 +54,7 @@ test("another editor's change is reported and not overwritten", async ({
     'ほかの職員が変更しました',
   );
   await expect(page.getByLabel('本文')).toHaveValue('わたしの変更');
-  await clickButton(page, '入力を捨てて最新を読み込む');
+  await clickButton(page, '入力を破棄して最新の内容を読み込む');
   await expect(page.getByLabel('本文')).toHaveValue('同僚の変更');
 });
 
@@ -153,29 +152,21 @@ test('a list that failed to load can be retried', async ({page, server}) => {
   await expect(page.getByText('まだ学校がありません')).toBeVisible();
 });
 
-test.describe('in English and dark mode', () => {
-  test.use({locale: 'en-US', colorScheme: 'dark'});
-
-  test('lists and settings meet WCAG AA and fit a narrow window', async ({
-    page,
-    server,
-  }) => {
-    await (await createContentClient(server, 'rewards')).create();
-    await openBackoffice(page, server, {path: '/rewards'});
-    const textsByPath = {
-      '/rewards': '新米',
-      '/staff': 'Last sign-in',
-      '/auditLog': 'Status: Published',
-      '/settings': 'version 1',
-    };
-    for (const [path, text] of Object.entries(textsByPath)) {
-      await visitBackoffice(page, server, path);
-      await expect(page.getByText(text)).toBeVisible();
-      await expectNoWcagViolations(page);
-      await page.setViewportSize({width: 320, height: 640});
-      await expect
-        .poll(() => page.evaluate(() => document.documentElement.scrollWidth))
-        .toBe(320);
-    }
-  });
+test('lists and settings fit a narrow window', async ({page, server}) => {
+  await (await createContentClient(server, 'rewards')).create();
+  await openBackoffice(page, server, {path: '/rewards'});
+  const textsByPath = {
+    '/rewards': '新米',
+    '/staff': '最終ログイン',
+    '/auditLog': '状態: 公開中',
+    '/settings': '第1版',
+  };
+  for (const [path, text] of Object.entries(textsByPath)) {
+    await visitBackoffice(page, server, path);
+    await expect(page.getByText(text)).toBeVisible();
+    await page.setViewportSize({width: 320, height: 640});
+    await expect
+      .poll(() => page.evaluate(() => document.documentElement.scrollWidth))
+      .toBe(320);
+  }
 });

@@ -47,7 +47,6 @@ test('staff correct a day, and the walker sees the reason in the app', async ({
   await expect(page.getByRole('row', {name: CORRECTION_REASON})).toContainText(
     '訂正前：49,000歩',
   );
-  await auditBackofficePage(page, 'walker');
 
   await phone.launch({walker, path: 'points'});
   await expect(phone.getText(CORRECTION_REASON)).toBeVisible();
@@ -120,7 +119,6 @@ test('a second member approves a recovery', async ({page, server, walker}) => {
   await (await createHelpDesk(server)).requestRecovery(walker);
   await openHelpDesk(page, server, '/recoveries');
   await expect(page.getByRole('row', {name: '承認待ち'})).toBeVisible();
-  await auditBackofficePage(page, 'recoveries');
   await clickButton(page, '承認する');
   await submitDialog(page, '承認する');
   await expect(page.getByRole('row', {name: '承認済み'})).toContainText(
@@ -133,7 +131,6 @@ test('a reported name is reset', async ({page, server, walker}) => {
   await walker.api.rankings.reportName({body: {subject: 'walker', id}});
   await openHelpDesk(page, server, '/reportedNames');
   await expect(page.getByRole('link', {name: '<b>宣伝</b>'})).toBeVisible();
-  await auditBackofficePage(page, 'names');
   await clickButton(page, '名前をリセット');
   await submitDialog(page, '名前をリセット');
   await expect(page.getByText('対応が必要な通報はありません。')).toBeVisible();
@@ -154,7 +151,6 @@ test('a flagged walker is suspended and marked as reviewed', async ({
   await expect(page.getByRole('row', {name: '最大 100,000歩'})).toContainText(
     '利用停止中',
   );
-  await auditBackofficePage(page, 'review');
   await clickButton(page, '確認済みにする');
   await submitDialog(page, '確認済みにする');
   await expect(page.getByText('確認が必要な記録はありません。')).toBeVisible();

@@ -90,7 +90,7 @@ test('an outdated preview is refused and can be loaded again', async ({
   await expect(page.getByRole('alert')).toContainText('保存していません');
   await page.getByRole('alert').getByRole('button').click();
 
-  await expect(row).toContainText('区：北区 → 南区');
+  await expect(row).toContainText('地区：北区 → 南区');
 });
 
 test('spots found by a search in a workbook go into the chosen rally', async ({

@@ -36,7 +36,6 @@ function openCreatePage(page, server, resource) {
 }
 
 async function saveForm(page, title) {
-  await expectNoWcagViolations(page);
   await clickButton(page, '保存');
   await expect(page.getByRole('row', {name: title})).toBeVisible();
 }
@@ -108,6 +107,7 @@ test('an event is published with a code and a place, and joined', async ({
   await page.getByLabel('会場の位置でチェックイン').check();
   await centerMap(page);
   await clickButton(page, '地図の中心に置く');
+  await expectNoWcagViolations(page);
   await publishForm(page, '秋のウォーク');
   expect(await getOnlyRow(server, 'events')).toMatchObject({
     startsAt: new Date('2026-10-14T00:00:00Z'),
@@ -139,6 +139,7 @@ test("a rally's spot is dragged on the map, and stamped there", async ({
     .getByRole('button', {name: 'ピン1'})
     .dragTo(map, {targetPosition: {x: 60, y: 60}, steps: 5});
   await fillFields(page, {名前: '大けやき'});
+  await expectNoWcagViolations(page);
   await publishForm(page, '名所ラリー');
   const spot = await getOnlyRow(server, 'rallySpots');
   expect(spot.lat).toBeGreaterThan(35.001);

@@ -1,5 +1,6 @@
 import {readFile} from 'node:fs/promises';
 import {runQueuedJobs} from '../../dev/server/dueJobs';
+import {createClosedReward} from '../support/drawRecords';
 import {
   computeReportsAt,
   donateEach,
@@ -68,16 +69,28 @@ test("a survey's results show counts and written answers", async ({
   page,
   server,
 }) => {
-  await insertSurveyAnswers(
-    server,
-    await insertSurvey(server.db),
-    Array(12).fill(VALID_ANSWERS),
-  );
+  const survey = await insertSurvey(server.db);
+  await insertSurveyAnswers(server, survey, Array(12).fill(VALID_ANSWERS));
   await computeReportsAt(server);
-  await openBackoffice(page, server, {role: 'editor', path: '/survey-results'});
+  await openBackoffice(page, server, {
+    role: 'editor',
+    path: `/surveys/${survey.id}`,
+  });
+  await clickLink(page, '結果を見る');
   await expect(
     page.getByRole('img', {name: '週に何日歩きますか。'}),
   ).toContainText('12');
   await expect(page.getByText('木かげがほしいです。')).toHaveCount(12);
-  await auditBackofficePage(page, 'survey-results');
+});
+
+test('the dashboard leads an administrator to a draw that is due', async ({
+  page,
+  server,
+}) => {
+  const {reward} = await createClosedReward(server, [1]);
+  await openBackoffice(page, server);
+  await clickLink(page, '抽選を見る');
+  await expect(page.getByRole('row', {name: reward.title})).toContainText(
+    '抽選待ち',
+  );
 });

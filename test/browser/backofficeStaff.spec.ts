@@ -152,7 +152,7 @@ test('a deactivation can be found in the audit log', async ({page, server}) => {
   );
 
   await clickLink(page, '操作の記録');
-  await expect(page.getByRole('row', {name: '職員を変更'})).toContainText(
+  await expect(page.getByRole('row', {name: '職員の情報を変更'})).toContainText(
     'ログインの許可: いいえ',
   );
   await page.getByRole('searchbox').fill('該当なし');

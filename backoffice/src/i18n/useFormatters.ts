@@ -7,11 +7,17 @@ function createFormatters(locale: string) {
     ...dateOptions,
     timeStyle: 'short',
   });
+  const monthFormat = new Intl.DateTimeFormat(locale, {
+    timeZone: dateOptions.timeZone,
+    year: 'numeric',
+    month: 'long',
+  });
   return {
     /** Takes a timestamp or a YYYY-MM-DD date. */
     formatDate: (isoText: string) => dateFormat.format(new Date(isoText)),
     formatDateTime: (isoText: string) =>
       dateTimeFormat.format(new Date(isoText)),
+    formatMonth: (isoText: string) => monthFormat.format(new Date(isoText)),
     formatAmount: (amount: number) => amount.toLocaleString(locale),
   };
 }

@@ -13,7 +13,7 @@ import {useMenuItems} from './useMenuItems';
 
 const LINK_STYLE = {
   gap: 1.5,
-  py: 0.5,
+  py: 0.25,
   borderRadius: 999,
   '&.active': {bgcolor: 'primary.main', color: 'primary.contrastText'},
 };

@@ -1,6 +1,6 @@
 import type {AuditRecord} from '@michikusa/core/contract/staff/auditLog';
-import {Typography} from '@mui/material';
 import {useTranslate} from 'react-admin';
+import {SecondaryText} from '../../components/textParts';
 
 /** Labels come from `auditDetails.<key>`, and enumerated values from `values.<key>.<value>`. */
 export function AuditDetails({details}: Pick<AuditRecord, 'details'>) {
@@ -28,8 +28,8 @@ export function AuditDetails({details}: Pick<AuditRecord, 'details'>) {
   return Object.entries(details)
     .filter(([, value]) => value !== null && value !== '')
     .map(([key, value]) => (
-      <Typography key={key} variant="body2" color="textSecondary">
+      <SecondaryText key={key}>
         {translateOrKeep('auditDetails', key)}: {formatValue(key, value)}
-      </Typography>
+      </SecondaryText>
     ));
 }

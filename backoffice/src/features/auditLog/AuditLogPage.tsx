@@ -92,6 +92,7 @@ export function AuditLogPage() {
       />
       <DataTable.Col<AuditRecord>
         label="auditLog.details"
+        sx={{width: '30%', minWidth: 180, overflowWrap: 'anywhere'}}
         render={event => <AuditDetails details={event.details} />}
       />
     </ListPage>

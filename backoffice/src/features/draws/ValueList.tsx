@@ -1,20 +1,14 @@
-import {Stack, Typography} from '@mui/material';
-import {useTranslate} from 'react-admin';
+import {Stack} from '@mui/material';
+import {LabelledValue} from '../../components/textParts';
 
 /** `values` maps the translation key of each label to its text. */
 export function ValueList({values}: {values: Record<string, string>}) {
-  const translate = useTranslate();
   return (
-    <Stack component="dl" gap={1.5} m={0}>
+    <Stack gap={1.5} sx={{overflowWrap: 'anywhere'}}>
       {Object.entries(values).map(([label, value]) => (
-        <div key={label}>
-          <Typography component="dt" variant="body2" color="textSecondary">
-            {translate(label)}
-          </Typography>
-          <Typography component="dd" sx={{overflowWrap: 'anywhere'}}>
-            {value}
-          </Typography>
-        </div>
+        <LabelledValue key={label} label={label}>
+          {value}
+        </LabelledValue>
       ))}
     </Stack>
   );

@@ -9,9 +9,7 @@ export function ChangeList({changes}: {changes: FieldChange[]}) {
     if (!value) {
       return translate('imports.table.blank');
     }
-    return field === 'type'
-      ? translate(`imports.schools.types.${value}`)
-      : value;
+    return field === 'type' ? translate(`values.schoolType.${value}`) : value;
   }
 
   return changes.map(({field, before, after}) => (

@@ -4,13 +4,14 @@ import {
   MAX_IMPORTED_NAME_LENGTH,
   type ImportedSchool,
 } from '@michikusa/core/contract/staff/imports';
-import {Button, TextField, Typography} from '@mui/material';
+import {Button, TextField} from '@mui/material';
 import {useQuery} from '@tanstack/react-query';
 import {useState, type SyntheticEvent} from 'react';
 import {useTranslate} from 'react-admin';
 import {Link} from 'react-router-dom';
 import {createApi, sendRequest} from '../../api/client';
 import {QueryState} from '../../components/QueryState';
+import {SecondaryText} from '../../components/textParts';
 import {importApi} from './importApi';
 import {ImportFlow} from './ImportFlow';
 
@@ -18,13 +19,11 @@ const cityApi = createApi(cityRoutes);
 
 function SchoolDetails({school}: {school: ImportedSchool}) {
   const translate = useTranslate();
-  const typeName = translate(`imports.schools.types.${school.type}`);
+  const typeName = translate(`values.schoolType.${school.type}`);
   return (
     <>
       {[typeName, school.ward].filter(Boolean).join(' / ')}
-      <Typography variant="body2" color="textSecondary">
-        {school.address}
-      </Typography>
+      <SecondaryText>{school.address}</SecondaryText>
     </>
   );
 }

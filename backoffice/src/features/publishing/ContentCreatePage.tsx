@@ -10,7 +10,6 @@ export function ContentCreatePage({kind}: {kind: ContentKind}) {
   const copiedValues = useLocation().state?.copiedValues;
   return (
     <RequireRole roles={PUBLISHING_ROLES}>
-      {' '}
       <Page title={`resources.${kind.name}.create`} backPath={`/${kind.name}`}>
         <ContentForm
           kind={kind}

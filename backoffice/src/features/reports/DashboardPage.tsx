@@ -8,7 +8,7 @@ import {Page} from '../../components/Page';
 import {EmptyState, QueryState} from '../../components/QueryState';
 import {useFormatters} from '../../i18n/useFormatters';
 import {useLanguage} from '../../i18n/useLanguage';
-import {useMonthFormatter} from '../../i18n/useMonthFormatter';
+import {DueDrawsAlert} from '../draws/DueDrawsAlert';
 import {ReconciliationStatus} from '../reconciliation/ReconciliationStatus';
 import {DashboardReports} from './DashboardReports';
 import {RecomputeButton} from './RecomputeButton';
@@ -18,8 +18,7 @@ import {ReportSelect} from './ReportSelect';
 export function DashboardPage() {
   const translate = useTranslate();
   const language = useLanguage();
-  const {formatDateTime} = useFormatters();
-  const formatMonth = useMonthFormatter();
+  const {formatDateTime, formatMonth} = useFormatters();
   const canRecompute = useHasRole(reportRoutes.recomputeReports.access);
   const [month, setMonth] = useState<string>();
   const query = useQuery({
@@ -56,6 +55,7 @@ export function DashboardPage() {
       }
       actions={actions}
     >
+      <DueDrawsAlert />
       <ReconciliationStatus />
       <QueryState query={query}>
         {() =>

@@ -11,8 +11,8 @@ import {useTranslate} from 'react-admin';
 import {Columns} from '../../components/Columns';
 import {CsvDownloadButton} from '../../components/CsvDownloadButton';
 import {StatCard} from '../../components/StatCard';
+import {useFormatters} from '../../i18n/useFormatters';
 import {useLanguage} from '../../i18n/useLanguage';
-import {useMonthFormatter} from '../../i18n/useMonthFormatter';
 import {ReportCard} from './ReportCard';
 import type {ChartStyle} from './ReportChart';
 import {useFigureFormatter} from './useFigureFormatter';
@@ -56,7 +56,7 @@ export function DashboardReports({dashboard}: {dashboard: Dashboard}) {
   const translate = useTranslate();
   const language = useLanguage();
   const formatFigure = useFigureFormatter();
-  const formatMonth = useMonthFormatter();
+  const {formatMonth} = useFormatters();
   const {month, totals, reports} = dashboard;
   const formatPeriod = (period: Period) =>
     translate(`reports.periods.${period}`, {

@@ -4,8 +4,8 @@ import {
 } from '@michikusa/core/contract/staff/reports';
 import {Card} from '@mui/material';
 import {useQuery} from '@tanstack/react-query';
-import {useState} from 'react';
 import {useTranslate} from 'react-admin';
+import {useSearchParams} from 'react-router-dom';
 import {CsvDownloadButton} from '../../components/CsvDownloadButton';
 import {Page} from '../../components/Page';
 import {EmptyState, QueryState} from '../../components/QueryState';
@@ -81,15 +81,17 @@ export function SurveyResultsPage() {
     queryFn: () => reportApi.listSurveys(),
   });
   const surveys = query.data?.surveys ?? [];
-  const [selectedId, setSelectedId] = useState<string>();
-  const id = selectedId ?? surveys[0]?.id;
+  const [searchParams, setSearchParams] = useSearchParams();
+  const requestedId = searchParams.get('survey') ?? surveys[0]?.id;
+  // A survey published since the last computation is not in the list yet.
+  const id = surveys.find(survey => survey.id === requestedId)?.id;
   const actions = id && (
     <>
       <ReportSelect
         label="reports.surveys.survey"
         value={id}
         choices={surveys}
-        onChange={setSelectedId}
+        onChange={survey => setSearchParams({survey}, {replace: true})}
       />
       <CsvDownloadButton
         route={reportRoutes.exportSurveyResults}

@@ -6,6 +6,7 @@ import {DashboardPage} from './DashboardPage';
 import en from './en.json';
 import ja from './ja.json';
 import {SurveyResultsPage} from './SurveyResultsPage';
+import {SurveyResultsPanel} from './SurveyResultsPanel';
 
 const DASHBOARD_ROLES = reportRoutes.getDashboard.access;
 const SURVEY_RESULTS_PAGE = {
@@ -31,5 +32,13 @@ export const reportsFeature: Feature = {
     },
   ],
   pages: [{...SURVEY_RESULTS_PAGE, component: SurveyResultsPage}],
+  extensions: [
+    {
+      resource: 'surveys',
+      slot: 'editPanels',
+      component: SurveyResultsPanel,
+      roles: SURVEY_RESULTS_PAGE.roles,
+    },
+  ],
   dashboard: {component: DashboardPage, roles: DASHBOARD_ROLES},
 };

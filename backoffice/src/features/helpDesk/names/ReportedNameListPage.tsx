@@ -1,11 +1,11 @@
 import type {ReportedName} from '@michikusa/core/contract/staff/moderation';
 import {Stack} from '@mui/material';
 import {DataTable, useTranslate} from 'react-admin';
+import {SecondaryText} from '../../../components/textParts';
+import {ConfirmButton} from '../../../forms/actionButtons';
 import {JapanDateTimeField} from '../../../lists/JapanDateTimeField';
 import {ListPage} from '../../../lists/ListPage';
-import {ConfirmButton} from '../actionButtons';
 import {reportedNameApi} from '../helpDeskApi';
-import {SecondaryText} from '../textParts';
 import {WalkerLink} from '../walkerLabels';
 import {ResetNameButton} from './ResetNameButton';
 

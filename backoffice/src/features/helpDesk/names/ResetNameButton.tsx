@@ -1,6 +1,6 @@
 import type {NamedSubject} from '@michikusa/core/contract/staff/moderation';
 import {useTranslate} from 'react-admin';
-import {ConfirmButton} from '../actionButtons';
+import {ConfirmButton} from '../../../forms/actionButtons';
 import {reportedNameApi} from '../helpDeskApi';
 
 export function ResetNameButton({target}: {target: NamedSubject}) {

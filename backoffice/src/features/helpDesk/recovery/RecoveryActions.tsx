@@ -2,10 +2,10 @@ import type {Recovery} from '@michikusa/core/contract/staff/recoveries';
 import {Stack} from '@mui/material';
 import {useTranslate} from 'react-admin';
 import {useStaffSession} from '../../../auth/session';
-import {ConfirmButton} from '../actionButtons';
+import {LabelledValue, SecondaryText} from '../../../components/textParts';
+import {ConfirmButton} from '../../../forms/actionButtons';
 import {formatContact} from '../formatContact';
 import {recoveryApi} from '../helpDeskApi';
-import {LabelledValue, SecondaryText} from '../textParts';
 
 export function RecoveryActions({recovery}: {recovery: Recovery}) {
   const translate = useTranslate();

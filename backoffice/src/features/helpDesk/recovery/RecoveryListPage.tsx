@@ -4,10 +4,10 @@ import {
 } from '@michikusa/core/contract/staff/recoveries';
 import {DataTable, useTranslate} from 'react-admin';
 import {StatusChip, type StatusTone} from '../../../components/StatusChip';
+import {SecondaryText} from '../../../components/textParts';
 import {JapanDateTimeField} from '../../../lists/JapanDateTimeField';
 import {ListPage} from '../../../lists/ListPage';
 import {formatContact} from '../formatContact';
-import {SecondaryText} from '../textParts';
 import {WalkerLink} from '../walkerLabels';
 import {RecoveryActions} from './RecoveryActions';
 

@@ -3,7 +3,7 @@ import {
   recoveryRequestSchema,
 } from '@michikusa/core/contract/staff/recoveries';
 import {TextInput, useTranslate} from 'react-admin';
-import {FormButton} from '../actionButtons';
+import {FormButton} from '../../../forms/actionButtons';
 import {recoveryApi} from '../helpDeskApi';
 
 export function RequestRecoveryButton({walkerId}: {walkerId: string}) {

@@ -4,8 +4,8 @@ import type {
 } from '@michikusa/core/contract/staff/moderation';
 import {IMPLAUSIBLE_DAILY_STEPS} from '@michikusa/core/rules/review';
 import {useTranslate} from 'react-admin';
+import {SecondaryText} from '../../../components/textParts';
 import {useFormatters} from '../../../i18n/useFormatters';
-import {SecondaryText} from '../textParts';
 import {WalkerLink} from '../walkerLabels';
 
 function getMessageValues(

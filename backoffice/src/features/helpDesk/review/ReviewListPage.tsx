@@ -5,13 +5,13 @@ import {
 import {Stack} from '@mui/material';
 import {useQuery} from '@tanstack/react-query';
 import {DataTable, useTranslate} from 'react-admin';
+import {SecondaryText} from '../../../components/textParts';
+import {ConfirmButton} from '../../../forms/actionButtons';
 import {ChoiceInput} from '../../../forms/ChoiceInput';
 import {useFormatters} from '../../../i18n/useFormatters';
 import {JapanDateTimeField} from '../../../lists/JapanDateTimeField';
 import {ListPage} from '../../../lists/ListPage';
-import {ConfirmButton} from '../actionButtons';
 import {reviewApi} from '../helpDeskApi';
-import {SecondaryText} from '../textParts';
 import {WalkerLink, WalkerStatus} from '../walkerLabels';
 import {FlagEvidence} from './FlagEvidence';
 

@@ -3,11 +3,11 @@ import {Stack} from '@mui/material';
 import {useTranslate} from 'react-admin';
 import {Columns} from '../../../components/Columns';
 import {SectionCard} from '../../../components/SectionCard';
+import {LabelledValue} from '../../../components/textParts';
 import {useFormatters} from '../../../i18n/useFormatters';
 import {formatContact} from '../formatContact';
 import {ResetNameButton} from '../names/ResetNameButton';
 import {RequestRecoveryButton} from '../recovery/RequestRecoveryButton';
-import {LabelledValue} from '../textParts';
 import {WalkerStatus} from '../walkerLabels';
 import {RankingExclusionButton, SuspensionButton} from './restrictionButtons';
 

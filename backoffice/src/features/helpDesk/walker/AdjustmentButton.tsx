@@ -3,9 +3,9 @@ import {
   type WalkerDetail,
 } from '@michikusa/core/contract/staff/helpDesk';
 import {useTranslate} from 'react-admin';
+import {FormButton} from '../../../forms/actionButtons';
 import {NumericInput} from '../../../forms/NumericInput';
 import {useFormatters} from '../../../i18n/useFormatters';
-import {FormButton} from '../actionButtons';
 import {walkerApi} from '../helpDeskApi';
 import {ReasonInput} from './ReasonInput';
 

@@ -14,10 +14,9 @@ import {PlainTable, type PlainColumn} from '../../../components/PlainTable';
 import {QueryState} from '../../../components/QueryState';
 import {SectionCard} from '../../../components/SectionCard';
 import {StatusChip} from '../../../components/StatusChip';
+import {SecondaryText} from '../../../components/textParts';
 import {useFormatters} from '../../../i18n/useFormatters';
-import {useMonthFormatter} from '../../../i18n/useMonthFormatter';
 import {walkerApi} from '../helpDeskApi';
-import {SecondaryText} from '../textParts';
 import {CorrectionButton} from './CorrectionButton';
 
 function DayOrigin({day}: {day: StepDay}) {
@@ -48,8 +47,7 @@ function DayOrigin({day}: {day: StepDay}) {
 
 export function StepDaysCard({walker}: {walker: WalkerDetail}) {
   const translate = useTranslate();
-  const {formatAmount, formatDate} = useFormatters();
-  const formatMonth = useMonthFormatter();
+  const {formatAmount, formatDate, formatMonth} = useFormatters();
   const [monthOffset, setMonthOffset] = useState(0);
   const month = getMonthFirstDate(walker.today, monthOffset);
   const query = useQuery({

@@ -2,7 +2,7 @@ import {
   suspensionSchema,
   type WalkerSummary,
 } from '@michikusa/core/contract/staff/helpDesk';
-import {ConfirmButton, FormButton} from '../actionButtons';
+import {ConfirmButton, FormButton} from '../../../forms/actionButtons';
 import {walkerApi} from '../helpDeskApi';
 import {ReasonInput} from './ReasonInput';
 

@@ -4,18 +4,11 @@ import {
   type CompanyDetail,
 } from '@michikusa/core/contract/staff/companies';
 import ApartmentOutlined from '@mui/icons-material/ApartmentOutlined';
-import {Button, Typography} from '@mui/material';
-import {useState} from 'react';
-import {
-  DataTable,
-  TextInput,
-  useRecordContext,
-  useRefresh,
-  useTranslate,
-} from 'react-admin';
+import {Typography} from '@mui/material';
+import {DataTable, TextInput, useRecordContext} from 'react-admin';
 import {createApi} from '../../../api/client';
-import {ConfirmDialog} from '../../../components/ConfirmDialog';
 import {SectionCard} from '../../../components/SectionCard';
+import {ConfirmButton} from '../../../forms/actionButtons';
 import type {ContentKind} from '../contentKind';
 
 const companyApi = createApi(staffCompanyRoutes);
@@ -25,17 +18,18 @@ function JoinCodeCard({
 }: {
   company: CompanyDetail;
 }) {
-  const translate = useTranslate();
-  const refresh = useRefresh();
-  const [isConfirming, setIsConfirming] = useState(false);
   return (
     <SectionCard
       title="fields.joinCode"
       description="publishing.company.codeHint"
       actions={
-        <Button variant="outlined" onClick={() => setIsConfirming(true)}>
-          {translate('publishing.company.renew')}
-        </Button>
+        <ConfirmButton
+          label="publishing.company.renew"
+          message="publishing.company.renewMessage"
+          onConfirm={() =>
+            companyApi.renewJoinCode({params: {id}, body: {version}})
+          }
+        />
       }
     >
       <Typography
@@ -46,19 +40,6 @@ function JoinCodeCard({
       >
         {joinCode}
       </Typography>
-      {isConfirming && (
-        <ConfirmDialog
-          title="publishing.company.renewTitle"
-          message="publishing.company.renewMessage"
-          confirmLabel="publishing.company.renew"
-          onConfirm={() =>
-            companyApi
-              .renewJoinCode({params: {id}, body: {version}})
-              .then(refresh)
-          }
-          onClose={() => setIsConfirming(false)}
-        />
-      )}
     </SectionCard>
   );
 }

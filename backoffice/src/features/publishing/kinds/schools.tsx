@@ -21,7 +21,7 @@ import {useAreas} from '../useAreas';
 
 const TYPE_CHOICES = SCHOOL_TYPES.map(id => ({
   id,
-  name: `publishing.school.types.${id}`,
+  name: `values.schoolType.${id}`,
 }));
 
 function SchoolInputs() {
@@ -91,7 +91,7 @@ export const schoolKind: ContentKind = {
         source="type"
         label="fields.type"
         render={school => (
-          <Translate i18nKey={`publishing.school.types.${school.type}`} />
+          <Translate i18nKey={`values.schoolType.${school.type}`} />
         )}
       />
       <DataTable.Col source="ward" label="fields.ward" />

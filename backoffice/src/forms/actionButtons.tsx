@@ -2,9 +2,9 @@ import {Button, type ButtonProps} from '@mui/material';
 import {useState, type ReactNode} from 'react';
 import {useNotify, useRefresh, useTranslate} from 'react-admin';
 import type {FieldValues} from 'react-hook-form';
-import {ConfirmDialog} from '../../components/ConfirmDialog';
-import type {ActionFormProps} from '../../forms/ActionForm';
-import {FormDialog} from '../../forms/FormDialog';
+import {ConfirmDialog} from '../components/ConfirmDialog';
+import type {ActionFormProps} from './ActionForm';
+import {FormDialog} from './FormDialog';
 
 function useSavedCallback(): () => void {
   const notify = useNotify();
