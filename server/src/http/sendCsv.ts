@@ -11,6 +11,7 @@ export interface CsvExport {
   rows: Iterable<CsvRow> | AsyncIterable<CsvRow>;
 }
 
+const LINES_PER_CHUNK = 100;
 // Without it, Japanese Excel reads the file as Shift_JIS.
 const BYTE_ORDER_MARK = '\ufeff';
 // Japanese Excel also starts a formula at a full-width sign.
@@ -28,9 +29,14 @@ function formatCsvLine(row: CsvRow): string {
 
 async function* generateCsvLines({header, rows}: CsvExport) {
   yield BYTE_ORDER_MARK + formatCsvLine(header);
+  const lines: string[] = [];
   for await (const row of rows) {
-    yield formatCsvLine(row);
+    lines.push(formatCsvLine(row));
+    if (lines.length === LINES_PER_CHUNK) {
+      yield lines.splice(0).join('');
+    }
   }
+  yield* lines;
 }
 
 /** Streams a CSV download. Return the result from the handler of a route that declares no `response`. */

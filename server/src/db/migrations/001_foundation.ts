@@ -140,6 +140,7 @@ create table donations (
 );
 create index on donations (walker_id);
 create index on donations (fiscal_year, school_id);
+create index on donations (school_id);
 
 -- In every content table, publish_at is null for a draft and in the future while scheduled.
 create table rewards (

@@ -3,6 +3,7 @@ import type {
   StepDay,
   StepHistory,
 } from '@michikusa/core/contract/stepHistory';
+import {addDays, getFiscalYear} from '@michikusa/core/rules/calendar';
 import {sql} from 'kysely';
 import type {Database} from '../../db/database';
 import {requireFound} from '../../http/requireFound';
@@ -12,6 +13,10 @@ async function listStepDays(
   walkerId: string,
   {firstDate, lastDate}: DateRange,
 ): Promise<StepDay[]> {
+  // A step award's ref_id starts with its date, so the ledger's unique index skips the rest of a long history.
+  const isInIndexRange = sql`
+    fiscal_year in (${getFiscalYear(firstDate)}, ${getFiscalYear(lastDate)})
+    and (kind = 'adjustment' or kind = 'steps' and ref_id >= ${firstDate} and ref_id < ${addDays(lastDate, 1)})`;
   const {rows} = await sql<Omit<StepDay, 'syncedAt'> & {syncedAt: Date}>`
     select
       date, steps, source, synced_at, correction_reason,
@@ -24,7 +29,7 @@ async function listStepDays(
         sum(amount) filter (where kind = 'steps') as points,
         sum(amount) filter (where kind = 'adjustment') as adjusted_points
       from ledger_entries
-      where walker_id = ${walkerId} and date between ${firstDate} and ${lastDate}
+      where walker_id = ${walkerId} and date between ${firstDate} and ${lastDate} and ${isInIndexRange}
       group by date
     ) as ledger using (date)
     where walker_id = ${walkerId} and date between ${firstDate} and ${lastDate}
