@@ -17,6 +17,11 @@ import {
   YEAR_END,
 } from '../support/settlementRecords';
 
+async function recoverAccount(server, walker) {
+  const request = await (await createHelpDesk(server)).requestRecovery(walker);
+  await (await createHelpDesk(server)).recoveries.approveRecovery(request);
+}
+
 test('editing the points of content afterwards is no difference', async ({
   server,
 }) => {
@@ -83,10 +88,21 @@ test("recovering an account to a deleted account's contact is no difference", as
   const deletedWalker = await server.createWalker({contact: NEW_CONTACT});
   await syncDay(deletedWalker, 2000);
   await deletedWalker.api.account.deleteAccount();
-  const request = await (await createHelpDesk(server)).requestRecovery(walker);
-  await (await createHelpDesk(server)).recoveries.approveRecovery(request);
+  await recoverAccount(server, walker);
   server.clock.advanceTime(HOUR_MS);
   await syncDay(await server.signIn(NEW_CONTACT), 12_000);
+  expect(await listDifferences(server)).toEqual([]);
+});
+
+test('recovering an account whose correction could not earn is no difference', async ({
+  server,
+  walker,
+}) => {
+  await syncDay(walker, 2000);
+  await walker.api.account.deleteAccount();
+  const newWalker = await server.createWalker({contact: walker.contact});
+  await (await createHelpDesk(server)).correctSteps(newWalker, 8000);
+  await recoverAccount(server, newWalker);
   expect(await listDifferences(server)).toEqual([]);
 });
 

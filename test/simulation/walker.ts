@@ -66,7 +66,7 @@ export async function createWalker(simulation, index, activity) {
       heightCm: random.drawInteger(1400, 1900) / 10,
     }),
     firstDayIndex: random.drawBoolean(0.8) ? 0 : random.drawInteger(1, 300),
-    openProbability: activity * random.pickItem([0.01, 0.02, 0.04, 0.1]),
+    openProbability: activity * random.pickItem([0.005, 0.01, 0.02, 0.05]),
     maxWalkSteps: random.drawInteger(2000, 10_000),
     sensedSteps: new Map(),
   };

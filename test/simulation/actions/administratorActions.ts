@@ -8,7 +8,7 @@ export function cancelReward({draws}, {id}) {
   return draws.cancel({params: {id}, body: {reason: '賞品を用意できないため'}});
 }
 
-/** The short first year stays within this budget, and the full year exceeds it. */
+/** The short first year stays within this budget, and the full year usually exceeds it. */
 export function savePlan({simulation, settlements, random}, fiscalYear) {
   return settlements.savePlan({
     params: {fiscalYear},

@@ -54,11 +54,11 @@ function buildCorrectionsSql(range: WalkerRange) {
   return sql`
     select 'adjustment', walker_id, correction_year, 'correction:' || id, allowed_shortfall + case
       when correction_year > day_year then 0
-      when date <= steps_earn_after and created_at > recovered_at then least(due_amount, 0)
+      when date <= steps_earn_after and (recovered_at is null or amount <= 0) then least(due_amount, 0)
       else due_amount
     end
     from (
-      select id, walker_id, date, created_at,
+      select id, walker_id, date, amount,
         days.fiscal_year as day_year,
         ${buildFiscalYearAtSql('created_at')} as correction_year,
         case when balance_after = 0 then shortfall else 0 end as allowed_shortfall,
@@ -94,7 +94,7 @@ export function buildExpectedEntriesSql(range: WalkerRange) {
   return sql`
     with accounts as (
       select id as walker_id, steps_earn_after, welcomed_at, welcome_points, shared_at, (
-        select coalesce(max(decided_at), '-infinity') from account_recoveries
+        select max(decided_at) from account_recoveries
         where walker_id = walkers.id and outcome = 'approved'
       ) as recovered_at
       from walkers where ${buildRangeSql(range, 'id')}
