@@ -67,6 +67,8 @@ const EDITOR_ROUTES = [
   '/v1/staff/imports',
   '/v1/staff/notices',
   '/v1/staff/rewards',
+  '/v1/staff/school-choices',
+  '/v1/staff/school-reports',
   '/v1/staff/schools',
   '/v1/staff/survey-results',
   '/v1/staff/surveys',

@@ -1,3 +1,4 @@
+import {staffSchoolReportRoutes} from '@michikusa/core/contract/staff/schoolReports';
 import {buildGpx, buildGpxTrack, buildPosition} from '../importFiles';
 import {createImportClient} from '../importRecords';
 import {buildSpotInput, CONTENT_KINDS, createImage} from '../publishingRecords';
@@ -17,10 +18,21 @@ const CREATION_OVERRIDES = {
   surveys: {questions: SURVEY_QUESTIONS},
 };
 
-async function buildContentRequests({server}) {
+function buildSchoolReportKind({schoolId, fiscalYear, photos}) {
+  return {
+    routes: staffSchoolReportRoutes,
+    input: {...CONTENT_KINDS.notices.input, schoolId, fiscalYear, photos},
+  };
+}
+
+async function buildContentRequests({server, content}) {
+  const kinds = {
+    ...CONTENT_KINDS,
+    schoolReports: buildSchoolReportKind(content.schoolReport),
+  };
   const editor = await server.createStaff('editor');
   const requests = {};
-  for (const [kind, {routes, input}] of Object.entries(CONTENT_KINDS)) {
+  for (const [kind, {routes, input}] of Object.entries(kinds)) {
     const record = await editor.sendRequest(routes.create, {body: input});
     const {version} = record;
     const {path} = routes.create;
