@@ -5,7 +5,7 @@ import {
   type DrawResult,
 } from '@michikusa/core/contract/draws';
 import {ADDRESS_RETENTION_DAYS} from '@michikusa/core/rules/prizes';
-import Lock1 from 'iconsax-react-nativejs/dist/esm/Lock1';
+import Lock from 'iconsax-react-nativejs/dist/esm/Lock';
 import {useState} from 'react';
 import {useForm} from 'react-hook-form';
 import {useTranslation} from 'react-i18next';
@@ -72,7 +72,7 @@ export function ClaimForm({rewardId, result}: ClaimFormProps) {
       <DeliveryFields form={form} />
       <Banner
         hue="green"
-        icon={Lock1}
+        icon={Lock}
         message={t('draws.delivery.privacy', {days: ADDRESS_RETENTION_DAYS})}
       />
       <ConfirmSheet

@@ -1,6 +1,6 @@
 import type {DrawSummary} from '@michikusa/core/contract/draws';
 import DocumentText from 'iconsax-react-nativejs/dist/esm/DocumentText';
-import Lock1 from 'iconsax-react-nativejs/dist/esm/Lock1';
+import Lock from 'iconsax-react-nativejs/dist/esm/Lock';
 import Shuffle from 'iconsax-react-nativejs/dist/esm/Shuffle';
 import {useTranslation} from 'react-i18next';
 import {AppText} from '../../../components/AppText';
@@ -11,7 +11,7 @@ import {formatHash} from '../../../utils/helpers/formatHash';
 import {SelectableValue} from './SelectableValue';
 
 const STEPS = [
-  {field: 'seedHash', icon: Lock1},
+  {field: 'seedHash', icon: Lock},
   {field: 'entriesHash', icon: DocumentText},
   {field: 'seed', icon: Shuffle},
 ] as const;

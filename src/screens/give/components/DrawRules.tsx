@@ -1,6 +1,6 @@
 import {MIN_DRAW_AGE} from '@michikusa/core/rules/eligibility';
 import Notification from 'iconsax-react-nativejs/dist/esm/Notification';
-import Profile2User from 'iconsax-react-nativejs/dist/esm/Profile2User';
+import People from 'iconsax-react-nativejs/dist/esm/People';
 import ShieldTick from 'iconsax-react-nativejs/dist/esm/ShieldTick';
 import Ticket from 'iconsax-react-nativejs/dist/esm/Ticket';
 import {useTranslation} from 'react-i18next';
@@ -17,7 +17,7 @@ import {SelectableValue} from '../../draws/components/SelectableValue';
 import {DetailRow} from './DetailRow';
 
 const RULES = [
-  {name: 'eligibility', icon: Profile2User},
+  {name: 'eligibility', icon: People},
   {name: 'chances', icon: Ticket},
   {name: 'notification', icon: Notification},
 ] as const;
