@@ -1,7 +1,9 @@
 import {randomUUID} from 'node:crypto';
+import {staffNoticeRoutes} from '@michikusa/core/contract/staff/notices';
 import {staffSchoolReportRoutes} from '@michikusa/core/contract/staff/schoolReports';
 import {QueryClient} from '@tanstack/react-query';
 import {expect} from 'vitest';
+import {purgeUnusedImages} from '../../server/src/modules/images/purgeUnusedImages';
 import {notifyNewNotices} from '../../src/services/noticeNotifications';
 import {createRecordingNotifier} from '../fakes/recordingNotifier';
 import {insertNotice} from '../support/noticeRecords';
@@ -146,4 +148,30 @@ test("the staff list of reports leaves out the city's notices", async ({
     total: 1,
     items: [{id, schoolName: school.name}],
   });
+});
+
+test('the staff list of notices leaves out reports', async ({
+  server,
+  school,
+}) => {
+  await publishReport(server, school);
+  const editor = await server.createStaff('editor');
+  expect(await editor.sendRequest(staffNoticeRoutes.list, {query: {}})).toEqual(
+    {items: [], total: 0},
+  );
+});
+
+test("purging unused images keeps all of a report's photos", async ({
+  server,
+  school,
+}) => {
+  const photos = [
+    await insertPhoto(server, 'bookshelf', '本棚'),
+    await insertPhoto(server, 'openBook', '絵本'),
+  ];
+  await publishReport(server, school, {photos});
+  await purgeUnusedImages(server.db, new Date('2027-01-01'));
+  expect(
+    await server.db.selectFrom('images').select('id').execute(),
+  ).toHaveLength(2);
 });

@@ -15,6 +15,7 @@ export async function purgeUnusedImages(
     where created_at < ${addMilliseconds(now, -UNUSED_IMAGE_LIFETIME_MS)} and not exists (
       select from (
         select image_id from notices
+        union all select (jsonb_array_elements(photos)->>'imageId')::uuid from notices
         union all select image_id from events
         union all select image_id from rewards
         union all select image_id from courses

@@ -14,6 +14,7 @@ function selectNotices(db: Database) {
   return db
     .selectFrom('notices')
     .selectAll()
+    .where('schoolId', 'is', null)
     .select(selectUsageCount('notices', 'noticeReads', 'noticeId'));
 }
 

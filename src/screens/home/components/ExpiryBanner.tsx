@@ -8,6 +8,7 @@ import {useTranslation} from 'react-i18next';
 import {PillButton} from '../../../components/buttons/PillButton';
 import {Banner} from '../../../components/feedback/Banner';
 import {useAppNavigation} from '../../../navigation/useAppNavigation';
+import {useStandingDonation} from '../../../utils/hooks/impact/useStandingDonation';
 
 interface ExpiryBannerProps {
   date: IsoDate;
@@ -15,23 +16,31 @@ interface ExpiryBannerProps {
   expiresOn: IsoDate;
 }
 
-export function ExpiryBanner({date, balance, expiresOn}: ExpiryBannerProps) {
+function ExpiryWarning({
+  balance,
+  remainingDays,
+}: {
+  balance: number;
+  remainingDays: number;
+}) {
   const {t} = useTranslation();
   const navigation = useAppNavigation();
-  const remainingDays = countDaysBetween(date, expiresOn);
-  if (balance === 0 || remainingDays < 0 || !isExpiryWarningPeriod(date)) {
-    return null;
-  }
+  const hasStandingDonation = useStandingDonation().data?.isEnabled;
   return (
     <Banner
-      hue="orange"
+      hue={hasStandingDonation ? 'green' : 'orange'}
       icon={Timer1}
       title={
         remainingDays === 0
           ? t('expiry.banner.lastDay')
           : t('expiry.banner.daysLeft', {count: remainingDays})
       }
-      message={t('expiry.banner.message', {count: balance})}
+      message={t(
+        hasStandingDonation
+          ? 'expiry.banner.standingMessage'
+          : 'expiry.banner.message',
+        {count: balance},
+      )}
     >
       <PillButton
         label={t('expiry.banner.donate')}
@@ -44,4 +53,12 @@ export function ExpiryBanner({date, balance, expiresOn}: ExpiryBannerProps) {
       />
     </Banner>
   );
+}
+
+export function ExpiryBanner({date, balance, expiresOn}: ExpiryBannerProps) {
+  const remainingDays = countDaysBetween(date, expiresOn);
+  if (balance === 0 || remainingDays < 0 || !isExpiryWarningPeriod(date)) {
+    return null;
+  }
+  return <ExpiryWarning balance={balance} remainingDays={remainingDays} />;
 }

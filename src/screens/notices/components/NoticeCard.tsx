@@ -17,7 +17,11 @@ export function NoticeCard({notice}: {notice: NoticeSummary}) {
   return (
     <Card
       className="gap-2"
-      onPress={() => navigation.navigate('Notice', {id: notice.id})}
+      onPress={() =>
+        navigation.navigate(notice.isSchoolReport ? 'SchoolReport' : 'Notice', {
+          id: notice.id,
+        })
+      }
     >
       {notice.imageUrl !== null && (
         <CoverImage
