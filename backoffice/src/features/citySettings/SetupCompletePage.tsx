@@ -6,7 +6,13 @@ import {useHasRole} from '../../auth/session';
 import {Page} from '../../components/Page';
 import {SectionCard} from '../../components/SectionCard';
 
-const NEXT_RESOURCES = ['schools', 'staff', 'courses', 'notices'];
+const NEXT_STEPS = [
+  {name: 'schools', title: 'resources.schools.name'},
+  {name: 'settlements', title: 'settlement.title'},
+  {name: 'staff', title: 'resources.staff.name'},
+  {name: 'courses', title: 'resources.courses.name'},
+  {name: 'notices', title: 'resources.notices.name'},
+];
 
 export function SetupCompletePage() {
   const translate = useTranslate();
@@ -15,16 +21,14 @@ export function SetupCompletePage() {
   }
   return (
     <Page title="setup.completeTitle" description="setup.completeDescription">
-      {NEXT_RESOURCES.map(name => (
+      {NEXT_STEPS.map(({name, title}) => (
         <SectionCard
           key={name}
-          title={`resources.${name}.name`}
+          title={title}
           description={`setup.nextSteps.${name}`}
           actions={
             <Button variant="outlined" component={Link} to={`/${name}`}>
-              {translate('setup.open', {
-                page: translate(`resources.${name}.name`),
-              })}
+              {translate('setup.open', {page: translate(title)})}
             </Button>
           }
         />

@@ -3,8 +3,9 @@ import {
   type DrawDetail,
 } from '@michikusa/core/contract/staff/draws';
 import {Alert, Button} from '@mui/material';
-import {useShowController, useTranslate} from 'react-admin';
-import {createSearchParams, Link} from 'react-router-dom';
+import {useQuery} from '@tanstack/react-query';
+import {useTranslate} from 'react-admin';
+import {createSearchParams, Link, useParams} from 'react-router-dom';
 import {useHasRole} from '../../auth/session';
 import {Columns} from '../../components/Columns';
 import {Page} from '../../components/Page';
@@ -12,6 +13,7 @@ import {QueryState} from '../../components/QueryState';
 import {StatCard} from '../../components/StatCard';
 import {useFormatters} from '../../i18n/useFormatters';
 import {DrawActions} from './DrawActions';
+import {drawApi} from './drawApi';
 import {EntrantsCard} from './EntrantsCard';
 import {RecordCard} from './RecordCard';
 
@@ -81,10 +83,16 @@ function DrawOverview({draw}: {draw: DrawDetail}) {
 }
 
 export function DrawPage() {
-  const {record, error, refetch} = useShowController<DrawDetail>();
-  return (
-    <QueryState query={{data: record, error: error ?? null, refetch}}>
-      {draw => <DrawOverview draw={draw} />}
-    </QueryState>
+  const {id = ''} = useParams();
+  const query = useQuery({
+    queryKey: ['draws', id],
+    queryFn: () => drawApi.get({params: {id}}),
+  });
+  return query.isSuccess ? (
+    <DrawOverview draw={query.data} />
+  ) : (
+    <Page title="resources.draws.name" backPath="/draws">
+      <QueryState query={query}>{() => null}</QueryState>
+    </Page>
   );
 }

@@ -1,12 +1,10 @@
-import {
-  ADMINISTRATOR_ROLES,
-  PUBLISHING_ROLES,
-} from '@michikusa/core/contract/staff/roles';
+import {ADMINISTRATOR_ROLES} from '@michikusa/core/contract/staff/roles';
 import CurrencyYen from '@mui/icons-material/CurrencyYen';
 import type {Feature} from '../feature';
-import {ContentCreatePage} from '../publishing/ContentCreatePage';
-import {ContentEditPage} from '../publishing/ContentEditPage';
-import {ContentListPage} from '../publishing/ContentListPage';
+import {
+  createContentMenuItem,
+  createContentResource,
+} from '../publishing/contentRegistration';
 import en from './en.json';
 import ja from './ja.json';
 import {PlanPage} from './PlanPage';
@@ -16,7 +14,6 @@ import {SettlementPage, SettlementRedirect} from './SettlementPage';
 import {StatementsPage} from './StatementsPage';
 
 const YEAR_PATH = `${SETTLEMENT_PATH}/:fiscalYear`;
-const {name, section, icon, routes} = schoolReportKind;
 
 export const settlementFeature: Feature = {
   translations: {ja, en},
@@ -28,23 +25,9 @@ export const settlementFeature: Feature = {
       icon: CurrencyYen,
       roles: ADMINISTRATOR_ROLES,
     },
-    {
-      section,
-      icon,
-      path: `/${name}`,
-      label: `resources.${name}.name`,
-      roles: PUBLISHING_ROLES,
-    },
+    createContentMenuItem(schoolReportKind),
   ],
-  resources: [
-    {
-      name,
-      routes,
-      list: <ContentListPage key={name} kind={schoolReportKind} />,
-      create: <ContentCreatePage key={name} kind={schoolReportKind} />,
-      edit: <ContentEditPage key={name} kind={schoolReportKind} />,
-    },
-  ],
+  resources: [createContentResource(schoolReportKind)],
   pages: [
     {path: SETTLEMENT_PATH, component: SettlementRedirect},
     {path: YEAR_PATH, component: SettlementPage},
