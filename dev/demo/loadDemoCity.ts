@@ -26,8 +26,8 @@ const LOADERS: ((context: DemoContext) => Promise<void>)[] = [
   loadWalks,
   loadGroups,
   loadDraws,
-  loadImpact,
   loadSchoolCampaigns,
+  loadImpact,
   loadHelpDeskCases,
 ];
 
