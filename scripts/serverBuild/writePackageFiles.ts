@@ -3,6 +3,9 @@ import path from 'node:path';
 import rootManifest from '../../package.json';
 import {RUNTIME_DEPENDENCIES} from './runtimeDependencies';
 
+// On a host with much memory, V8 otherwise lets the heap reach four times its live size.
+const START_COMMAND = 'node --heap-growing-percent=30 main.js';
+
 interface LockedPackage {
   dependencies?: Record<string, string>;
   optionalDependencies?: Record<string, string>;
@@ -87,7 +90,7 @@ export async function writePackageFiles(
     ...project,
     private: true,
     type: 'module',
-    scripts: {start: 'node main.js', serve: 'node main.js', cli: 'node cli.js'},
+    scripts: {start: START_COMMAND, serve: START_COMMAND, cli: 'node cli.js'},
     overrides,
   });
   await writeJsonFile(path.join(outputDirectory, 'package-lock.json'), {

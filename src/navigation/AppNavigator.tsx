@@ -16,6 +16,7 @@ import {
 import {TabNavigator} from './tabs/TabNavigator';
 import {useDeferredLinking} from './useDeferredLinking';
 import {WALKER_SCREENS} from './walkerScreens';
+import {renderScreenLayout} from './screenLayouts';
 
 const Stack = createNativeStackNavigator();
 
@@ -51,7 +52,10 @@ export function AppNavigator() {
       theme={buildNavigationTheme(theme)}
       documentTitle={{enabled: false}}
     >
-      <Stack.Navigator screenOptions={{headerShown: false}}>
+      <Stack.Navigator
+        screenLayout={renderScreenLayout}
+        screenOptions={{headerShown: false}}
+      >
         {Object.entries(screens).map(([name, {component}]) => (
           // Each area's `ScreenTable` has checked the component against its params.
           <Stack.Screen

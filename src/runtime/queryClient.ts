@@ -1,14 +1,21 @@
 import {createAsyncStoragePersister} from '@tanstack/query-async-storage-persister';
-import {MutationCache, QueryClient} from '@tanstack/react-query';
+import {
+  MutationCache,
+  QueryClient,
+  type QueryCacheNotifyEvent,
+} from '@tanstack/react-query';
 import {
   persistQueryClientRestore,
-  persistQueryClientSubscribe,
+  persistQueryClientSave,
+  type PersistedClient,
   type PersistQueryClientOptions,
 } from '@tanstack/react-query-persist-client';
 import type {AppPorts} from '../ports/appPorts';
 import {QUERY_CACHE_KEY} from '../store/storageRegistry';
 
 const STALE_TIME_MS = 30_000;
+/** Bounds the time to save and restore the cache, which is stored as one value. */
+export const MAX_STORED_QUERY_COUNT = 200;
 
 /** Marks every reply stale and refetches the visible ones. */
 export async function refreshQueries(queryClient: QueryClient): Promise<void> {
@@ -38,6 +45,25 @@ function createQueryClient(): QueryClient {
   return queryClient;
 }
 
+function serializeNewestQueries(client: PersistedClient): string {
+  const queries = [...client.clientState.queries]
+    .sort(
+      (first, second) => second.state.dataUpdatedAt - first.state.dataUpdatedAt,
+    )
+    .slice(0, MAX_STORED_QUERY_COUNT);
+  return JSON.stringify({
+    ...client,
+    clientState: {...client.clientState, queries},
+  });
+}
+
+function isDataChange(event: QueryCacheNotifyEvent): boolean {
+  return (
+    event.type === 'removed' ||
+    (event.type === 'updated' && event.action.type === 'success')
+  );
+}
+
 /** A client that starts with the replies cached on the phone, and keeps that cache up to date. */
 export async function loadQueryClient({
   storage,
@@ -46,7 +72,11 @@ export async function loadQueryClient({
   const queryClient = createQueryClient();
   const options: PersistQueryClientOptions = {
     queryClient,
-    persister: createAsyncStoragePersister({storage, key: QUERY_CACHE_KEY}),
+    persister: createAsyncStoragePersister({
+      storage,
+      key: QUERY_CACHE_KEY,
+      serialize: serializeNewestQueries,
+    }),
     maxAge: Infinity,
     // Another release may expect other fields; the server still has every cached record.
     buster: deviceSystem.appVersion,
@@ -58,6 +88,11 @@ export async function loadQueryClient({
   // The library discards a damaged cache before it rejects.
   await persistQueryClientRestore(options).catch(() => undefined);
   await queryClient.invalidateQueries();
-  persistQueryClientSubscribe(options);
+  // persistQueryClientSubscribe would copy the whole cache once for every query that a refresh invalidates.
+  queryClient.getQueryCache().subscribe(event => {
+    if (isDataChange(event)) {
+      void persistQueryClientSave(options);
+    }
+  });
   return queryClient;
 }

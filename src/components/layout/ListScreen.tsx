@@ -1,4 +1,4 @@
-import type {ReactElement, ReactNode} from 'react';
+import {useMemo, type ReactElement, type ReactNode} from 'react';
 import {FlatList, View} from 'react-native';
 import {ScreenFrame, type ScreenFrameProps} from './ScreenFrame';
 import {useScrollProps, type RefreshProps} from './useScrollProps';
@@ -11,6 +11,16 @@ interface ListScreenProps<Item> extends ScreenFrameProps, RefreshProps {
   children: ReactNode;
   listFooter?: ReactElement | null;
   onEndReached?: () => void;
+}
+
+type RowProps<Item> = Pick<ListScreenProps<Item>, 'renderItem'> & {
+  item: Item;
+  index: number;
+};
+
+/** Keeps the mounted rows from rendering again whenever scrolling adds a batch. */
+function MemoizedRow<Item>({item, index, renderItem}: RowProps<Item>) {
+  return useMemo(() => renderItem(item, index), [item, index, renderItem]);
 }
 
 /** A `Screen` for lists that can be long: it renders only the rows near the viewport. */
@@ -31,11 +41,14 @@ export function ListScreen<Item>({
         {...scrollProps}
         data={items}
         keyExtractor={getItemKey}
-        renderItem={({item, index}) => renderItem(item, index)}
+        renderItem={({item, index}) => (
+          <MemoizedRow item={item} index={index} renderItem={renderItem} />
+        )}
         ListHeaderComponent={<View className="gap-4">{children}</View>}
         ListFooterComponent={listFooter}
         onEndReached={onEndReached}
         windowSize={7}
+        maxToRenderPerBatch={3}
       />
     </ScreenFrame>
   );

@@ -3,6 +3,7 @@ import {
   type BottomTabBarProps,
 } from '@react-navigation/bottom-tabs';
 import {useNotificationLinks} from '../useNotificationLinks';
+import {renderTabLayout} from '../screenLayouts';
 import {FloatingTabBar} from './FloatingTabBar';
 import {TABS, type TabParamList} from './tabs';
 
@@ -15,7 +16,11 @@ function renderTabBar(props: BottomTabBarProps) {
 export function TabNavigator() {
   useNotificationLinks();
   return (
-    <Tab.Navigator tabBar={renderTabBar} screenOptions={{headerShown: false}}>
+    <Tab.Navigator
+      tabBar={renderTabBar}
+      screenLayout={renderTabLayout}
+      screenOptions={{headerShown: false}}
+    >
       {TABS.map(({name, component}) => (
         <Tab.Screen key={name} name={name} component={component} />
       ))}

@@ -3,6 +3,14 @@ import {APP_BUILD_DIRECTORY} from './buildDirectories';
 
 const SERVER_PATH = /^\/(v1|dev)\//;
 
+// A request that an unloading page sends escapes the browser's offline emulation.
+function setPhoneNetwork(page, state) {
+  return page.evaluate(
+    network => void window.devControls.phoneStore.setState({network}),
+    state,
+  );
+}
+
 /** Cuts the browser's network. The app's own files stay readable, as an installed app's are. */
 export async function disconnectNetwork(page) {
   await page.route(
@@ -14,8 +22,10 @@ export async function disconnectNetwork(page) {
     },
   );
   await page.context().setOffline(true);
+  await setPhoneNetwork(page, 'offline');
 }
 
-export function reconnectNetwork(page) {
-  return page.context().setOffline(false);
+export async function reconnectNetwork(page) {
+  await page.context().setOffline(false);
+  await setPhoneNetwork(page, 'online');
 }

@@ -7,6 +7,9 @@ import sharp from 'sharp';
 
 const MAX_EDGE_PIXELS = 1280;
 
+// No upload is processed twice, so the operation cache would only hold memory.
+sharp.cache(false);
+
 function throwInvalidImage(): never {
   throw new ApiError(
     'invalid_image',
