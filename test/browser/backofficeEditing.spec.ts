@@ -146,9 +146,10 @@ test('deleting asks for confirmation', async ({page, server}) => {
 test('a list that failed to load can be retried', async ({page, server}) => {
   await page.route('**/v1/staff/schools?*', route => route.abort());
   await openBackoffice(page, server, {role: 'editor', path: '/schools'});
-  await expect(page.getByRole('alert')).toContainText('サーバーに接続できない');
+  const listError = page.getByRole('alert').filter({hasText: 'もう一度試す'});
+  await expect(listError).toContainText('サーバーに接続できない');
   await page.unrouteAll();
-  await clickButton(page, 'もう一度試す');
+  await clickButton(listError, 'もう一度試す');
   await expect(page.getByText('まだ学校がありません')).toBeVisible();
 });
 
