@@ -77,15 +77,17 @@ export function getLastDateOfOtherAccounts(
   );
 }
 
-/** The earliest day to read: the last one accepted, or 1 April on a first sync, and always the last week. */
+/** The earliest day to read: 1 April on a first sync, and always the last week. */
 export function getFirstDateToRead(
   cursors: StepCursor[],
   walkerId: string,
   today: IsoDate,
 ): IsoDate {
-  const cursorDate =
-    findCursor(cursors, walkerId)?.lastAcceptedDate ??
-    getFiscalYearFirstDate(getFiscalYear(today));
+  const lastAcceptedDate = findCursor(cursors, walkerId)?.lastAcceptedDate;
+  // A watch may have added to the last synced week while the app stayed closed.
+  const cursorDate = lastAcceptedDate
+    ? getResyncFirstDate(lastAcceptedDate)
+    : getFiscalYearFirstDate(getFiscalYear(today));
   const resyncDate = getResyncFirstDate(today);
   return cursorDate < resyncDate ? cursorDate : resyncDate;
 }

@@ -27,12 +27,12 @@ test('a first sync reaches back to 1 April', async () => {
   );
 });
 
-test('a later sync starts at the last confirmed day', async () => {
+test('a later sync repeats the week up to the last confirmed day', async () => {
   const phone = await startPhone('2026-09-01');
   await synchronizeOn(phone, '2026-09-20');
   await synchronizeOn(phone, TEST_TODAY);
   expect(phone.api.listLastSentDates()).toEqual(
-    listDates('2026-09-20', TEST_TODAY),
+    listDates('2026-09-14', TEST_TODAY),
   );
 });
 
