@@ -1,7 +1,7 @@
 import {expect} from 'vitest';
 import {TEST_NOW, TEST_TODAY} from '../fakes/manualClock';
 import {grantTickets} from '../support/givingRecords';
-import {insertRow, PUBLISHED_AT} from '../support/records';
+import {insertRow} from '../support/records';
 import {test} from '../support/serverTest';
 
 function syncTotals(walker, stepsByDate) {
@@ -69,7 +69,7 @@ test('the unread count leaves out read, draft and scheduled notices', async ({
   walker,
 }) => {
   const [readNotice] = await Promise.all(
-    [PUBLISHED_AT, TEST_NOW, null, '2026-10-15T00:00:00+09:00'].map(publishAt =>
+    [TEST_NOW, TEST_NOW, null, '2026-10-15T00:00:00+09:00'].map(publishAt =>
       insertRow(server.db, 'notices', {
         title: 'お知らせ',
         body: '本文',

@@ -1,7 +1,7 @@
+import {MINUTE_MS} from '@michikusa/core/rules/calendar';
 import {QueryClient} from '@tanstack/react-query';
 import {expect, vi} from 'vitest';
 import {notifyNewNotices} from '../../src/services/noticeNotifications';
-import {TEST_NOW} from '../fakes/manualClock';
 import {createRecordingNotifier} from '../fakes/recordingNotifier';
 import {startRequests} from '../support/concurrency';
 import {insertNotice} from '../support/noticeRecords';
@@ -65,8 +65,10 @@ test('an old notice that moves up to the first page causes no notification', asy
   walker,
 }) => {
   await insertNotice(server.db);
+  server.clock.advanceTime(MINUTE_MS);
+  const publishAt = server.clock.now();
   const [{id}] = await Promise.all(
-    startRequests(20, () => insertNotice(server.db, {publishAt: TEST_NOW})),
+    startRequests(20, () => insertNotice(server.db, {publishAt})),
   );
   const runtime = await startRuntime(walker);
   await server.db.deleteFrom('notices').where('id', '=', id).execute();

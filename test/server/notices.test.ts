@@ -5,6 +5,7 @@ import {insertNotice} from '../support/noticeRecords';
 import {PUBLISHED_AT} from '../support/records';
 import {test} from '../support/serverTest';
 
+const MARKED_AT = '2026-10-15T08:00:00+09:00';
 const SCHEDULED_AT = '2026-10-15T09:00:00+09:00';
 
 function listNotices(walker, query = {}) {
@@ -15,7 +16,7 @@ test('notices are listed newest first with a one-line excerpt', async ({
   server,
   walker,
 }) => {
-  await insertNotice(server.db, {title: '古い'});
+  await insertNotice(server.db, {title: '古い', publishAt: PUBLISHED_AT});
   await insertNotice(server.db, {
     body: '一行目\n\n二行目',
     publishAt: TEST_NOW,
@@ -44,7 +45,9 @@ test('paging neither repeats nor skips notices that share a time', async ({
   server,
   walker,
 }) => {
-  await Promise.all(startRequests(25, () => insertNotice(server.db)));
+  await Promise.all(
+    startRequests(25, () => insertNotice(server.db, {publishAt: PUBLISHED_AT})),
+  );
   const firstPage = await listNotices(walker);
   await insertNotice(server.db, {publishAt: TEST_NOW});
   const secondPage = await listNotices(walker, firstPage.nextCursor);
@@ -73,7 +76,7 @@ test("a read mark does not affect another walker's count", async ({
 });
 
 test.for([
-  ['published after the list was loaded', TEST_NOW, PUBLISHED_AT],
+  ['published after the list was loaded', MARKED_AT, TEST_NOW],
   ['that is still scheduled', SCHEDULED_AT, '2030-01-01T00:00:00Z'],
 ])(
   'marking all as read spares a notice %s',
@@ -81,9 +84,22 @@ test.for([
     const {id} = await insertNotice(server.db);
     await insertNotice(server.db);
     await insertNotice(server.db, {publishAt});
+    server.clock.setTime(MARKED_AT);
     await walker.api.notices.markNoticeRead({params: {id}});
     await walker.api.notices.markAllNoticesRead({body: {publishedUntil}});
     server.clock.setTime(SCHEDULED_AT);
     expect((await listNotices(walker)).unreadCount).toBe(1);
   },
 );
+
+test('a notice from before the account was created is listed as read', async ({
+  server,
+  walker,
+}) => {
+  await insertNotice(server.db, {publishAt: PUBLISHED_AT});
+  expect(await listNotices(walker)).toMatchObject({
+    notices: [{isRead: true}],
+    unreadCount: 0,
+  });
+  expect((await walker.api.home.getHome()).unreadNoticeCount).toBe(0);
+});

@@ -31,6 +31,7 @@ export async function insertContent(server) {
     school,
     schoolReport: await insertNotice(db, {
       ...coverPhoto,
+      publishAt: PUBLISHED_AT,
       title: '図書を購入しました',
       schoolId: school.id,
       fiscalYear: 2024,
@@ -39,7 +40,10 @@ export async function insertContent(server) {
         {...(await insertImage()), caption: '新しい本'},
       ]),
     }),
-    notice: await insertNotice(db, await insertImage()),
+    notice: await insertNotice(db, {
+      ...(await insertImage()),
+      publishAt: PUBLISHED_AT,
+    }),
     survey: await insertSurvey(db),
     unansweredSurvey: await insertSurvey(db, {title: '公園について'}),
     course: await insertCourse(db, await insertImage()),

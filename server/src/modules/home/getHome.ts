@@ -32,7 +32,7 @@ const HOME_SQL = `
     ) as "latestWeightKg",
     (
       select count(*) from list_addressed_notices($1) as notices
-      where publish_at <= $5
+      where publish_at between walkers.created_at and $5
         and not exists (select from notice_reads where walker_id = $1 and notice_id = notices.id)
     ) as "unreadNoticeCount"
   from walkers

@@ -24,8 +24,12 @@ export function selectPublishedNotices(
     );
 }
 
+/** Notices from before the account was created count as read. */
 function buildReadCondition(walkerId: string) {
-  return sql<boolean>`exists (select from notice_reads where walker_id = ${walkerId} and notice_id = notices.id)`;
+  return sql<boolean>`(
+    publish_at < (select created_at from walkers where walkers.id = ${walkerId})
+    or exists (select from notice_reads where walker_id = ${walkerId} and notice_id = notices.id)
+  )`;
 }
 
 function selectNoticeFields(context: ServerContext, walkerId: string) {
