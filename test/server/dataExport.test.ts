@@ -105,3 +105,12 @@ test('an export link expires after five minutes', async ({server, walker}) => {
   server.clock.advanceTime(5 * MINUTE_MS);
   expect((await server.app.inject(link)).statusCode).toBe(404);
 });
+
+test('a sign-in on another phone revokes the export link', async ({
+  server,
+  walker,
+}) => {
+  const link = await walker.api.account.createExportLink();
+  await server.signIn(walker.contact);
+  expect((await server.app.inject(link)).statusCode).toBe(404);
+});

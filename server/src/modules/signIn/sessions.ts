@@ -82,11 +82,10 @@ export async function endActiveSession(
   now: Date,
 ): Promise<void> {
   await lockWalker(trx, walkerId);
-  // A code issued on a lost phone must not take the account back after it is recovered.
-  await trx
-    .deleteFrom('transferCodes')
-    .where('walkerId', '=', walkerId)
-    .execute();
+  // A code or link issued on a lost phone must not reach the account after it is recovered.
+  for (const table of ['transferCodes', 'exportLinks'] as const) {
+    await trx.deleteFrom(table).where('walkerId', '=', walkerId).execute();
+  }
   await trx
     .updateTable('sessions')
     .set({

@@ -79,9 +79,6 @@ export async function approveRecovery(
       .execute()
       .catch(mapViolation(UNIQUE_VIOLATION, createContactInUseError));
     await endActiveSession(trx, walkerId, 'transferred', now);
-    for (const table of ['transferCodes', 'exportLinks'] as const) {
-      await trx.deleteFrom(table).where('walkerId', '=', walkerId).execute();
-    }
     await recordAuditEvent(
       trx,
       {staffId, walkerId, action: 'recoveries.approve'},
