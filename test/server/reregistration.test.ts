@@ -65,3 +65,29 @@ test('the contact is forgotten when the fiscal year ends', async ({
     isAvailable: true,
   });
 });
+
+test('deleting an account without a profile does not cost the welcome award', async ({
+  server,
+}) => {
+  await server.db
+    .updateTable('citySettings')
+    .set({welcomePoints: 50})
+    .execute();
+  const newWalker = await registerAgain(server, await server.signIn());
+  expect(await newWalker.api.points.getSummary()).toMatchObject({balance: 50});
+});
+
+test('deleting an account without a profile does not forget the days of an earlier one', async ({
+  server,
+  walker,
+}) => {
+  await syncFullDays(walker, '2026-10-13');
+  await walker.api.account.deleteAccount();
+  const newWalker = await registerAgain(
+    server,
+    await server.signIn(walker.contact),
+  );
+  expect(await syncFullDays(newWalker, '2026-10-13')).toMatchObject({
+    balance: 0,
+  });
+});

@@ -90,6 +90,11 @@ export function getFiscalYearLastDate(fiscalYear: number): IsoDate {
   return `${fiscalYear + 1}-03-31`;
 }
 
+/** 00:00 on the next 1 April, the first instant outside `fiscalYear`. */
+export function getFiscalYearEnd(fiscalYear: number): Date {
+  return getDayStart(getFiscalYearFirstDate(fiscalYear + 1));
+}
+
 /** True throughout March, when walkers are warned that their points expire. */
 export function isExpiryWarningPeriod(date: IsoDate): boolean {
   return getDateParts(date).month === FISCAL_YEAR_FIRST_MONTH - 1;

@@ -1,7 +1,4 @@
-import {
-  getDayStart,
-  getFiscalYearFirstDate,
-} from '@michikusa/core/rules/calendar';
+import {getFiscalYearEnd} from '@michikusa/core/rules/calendar';
 import {sumBy} from '@michikusa/core/rules/settlement';
 import {sql} from 'kysely';
 import type {Database, DatabaseTransaction} from '../../db/database';
@@ -20,7 +17,7 @@ export function readSnapshot<Result>(
 
 /** What the expiry job would do with the balances that remain in `fiscalYear`. */
 export async function sumRemainingBalances(db: Database, fiscalYear: number) {
-  const yearEndsAt = getDayStart(getFiscalYearFirstDate(fiscalYear + 1));
+  const yearEndsAt = getFiscalYearEnd(fiscalYear);
   const {rows} = await sql<{
     isStanding: boolean;
     schoolId: string | null;

@@ -1,8 +1,7 @@
 import {randomUUID} from 'node:crypto';
 import {
-  getDayStart,
   getFiscalYearAt,
-  getFiscalYearFirstDate,
+  getFiscalYearEnd,
 } from '@michikusa/core/rules/calendar';
 import {calculateTickets} from '@michikusa/core/rules/tickets';
 import type {DatabaseTransaction} from '../../db/database';
@@ -17,7 +16,7 @@ function listRemainingBalances(
   walkerIds: string[],
   fiscalYear: number,
 ) {
-  const yearEndedAt = getDayStart(getFiscalYearFirstDate(fiscalYear + 1));
+  const yearEndedAt = getFiscalYearEnd(fiscalYear);
   return selectRemainingBalances(trx)
     .leftJoin('standingDonations as standing', join =>
       join

@@ -1,5 +1,6 @@
 import {
   getDayStart,
+  getFiscalYearEnd,
   getFiscalYearFirstDate,
   getFiscalYearLastDate,
   type IsoDate,
@@ -88,7 +89,7 @@ export async function computeYearFigures(
   now: Date,
 ): Promise<YearFigures> {
   const yearStart = getDayStart(getFiscalYearFirstDate(fiscalYear));
-  const nextYearStart = getDayStart(getFiscalYearFirstDate(fiscalYear + 1));
+  const nextYearStart = getFiscalYearEnd(fiscalYear);
   const periodEnd = new Date(
     Math.min(now.getTime(), nextYearStart.getTime() - 1),
   );
