@@ -7,28 +7,25 @@ const MULTILINE_TEXT =
   /^[^\u0000-\u0008\u000b\u000c\u000e-\u001f\u007f\ud800-\udfff]*$/u;
 /* eslint-enable no-control-regex */
 
-export function createLineSchema(maxLength: number, minLength = 1) {
+function createTextSchema(
+  pattern: RegExp,
+  maxLength: number,
+  minLength: number,
+) {
   return z
     .string()
     .trim()
     .min(minLength)
     .max(maxLength)
-    .refine(
-      text => SINGLE_LINE_TEXT.test(text),
-      'Control characters are not allowed',
-    );
+    .refine(text => pattern.test(text), 'Control characters are not allowed');
+}
+
+export function createLineSchema(maxLength: number, minLength = 1) {
+  return createTextSchema(SINGLE_LINE_TEXT, maxLength, minLength);
 }
 
 export function createParagraphSchema(maxLength: number, minLength = 1) {
-  return z
-    .string()
-    .trim()
-    .min(minLength)
-    .max(maxLength)
-    .refine(
-      text => MULTILINE_TEXT.test(text),
-      'Control characters are not allowed',
-    );
+  return createTextSchema(MULTILINE_TEXT, maxLength, minLength);
 }
 
 /** Bounds every amount far above real use and far below PostgreSQL's integer range. */

@@ -1,5 +1,6 @@
+import type {ArrivalTarget} from './arrival';
 import {HOUR_MS} from './calendar';
-import {calculateDistanceM, type Coordinate} from './geo';
+import {calculateDistanceM} from './geo';
 
 export const REVIEW_PERIOD_DAYS = 90;
 /** About 30 km on foot. */
@@ -11,14 +12,10 @@ export const MIN_IDENTICAL_DAYS = 5;
 /** A shorter gap can be the error of two GPS fixes. */
 const MIN_TRAVEL_GAP_M = 500;
 
-export interface CheckInArea extends Coordinate {
-  radiusM: number;
-}
-
 /** Measures between the nearest edges of the two areas. */
 export function isImpossibleTravel(
-  origin: CheckInArea,
-  destination: CheckInArea,
+  origin: ArrivalTarget,
+  destination: ArrivalTarget,
   elapsedMs: number,
 ): boolean {
   const gapM =

@@ -1,4 +1,5 @@
 import type {Database} from '../../db/database';
+import {readSnapshot} from '../../db/readSnapshot';
 import {DELIVERY_COLUMNS, selectPrizes} from '../draws/prizeQueries';
 import {getAccount} from '../profile/queries';
 
@@ -142,24 +143,21 @@ export function collectAccountData(
   db: Database,
   walkerId: string,
 ): Promise<Record<string, unknown>> {
-  return db
-    .transaction()
-    .setIsolationLevel('repeatable read')
-    .execute(async trx => {
-      const account = await getAccount(trx, walkerId);
-      const accountState = await trx
-        .selectFrom('walkers')
-        .select(['language', 'suspendedAt'])
-        .where('id', '=', walkerId)
-        .executeTakeFirstOrThrow();
-      const sections: Record<string, unknown> = {
-        account: {...account, ...accountState},
-      };
-      for (const [name, query] of Object.entries(
-        buildSectionQueries(trx, walkerId),
-      )) {
-        sections[name] = await query.execute();
-      }
-      return sections;
-    });
+  return readSnapshot(db, async trx => {
+    const account = await getAccount(trx, walkerId);
+    const accountState = await trx
+      .selectFrom('walkers')
+      .select(['language', 'suspendedAt'])
+      .where('id', '=', walkerId)
+      .executeTakeFirstOrThrow();
+    const sections: Record<string, unknown> = {
+      account: {...account, ...accountState},
+    };
+    for (const [name, query] of Object.entries(
+      buildSectionQueries(trx, walkerId),
+    )) {
+      sections[name] = await query.execute();
+    }
+    return sections;
+  });
 }

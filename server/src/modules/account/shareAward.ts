@@ -6,17 +6,12 @@ export async function isShareAwardAvailable(
   db: Database,
   walkerId: string,
 ): Promise<boolean> {
-  const shareEntries = db
-    .selectFrom('ledgerEntries')
-    .select('id')
-    .where('walkerId', '=', walkerId)
-    .where('kind', '=', 'share');
   const walker = await db
     .selectFrom('walkers')
     .select('id')
     .where('id', '=', walkerId)
     .where('isReregistered', '=', false)
-    .where(eb => eb.not(eb.exists(shareEntries)))
+    .where('sharedAt', 'is', null)
     .executeTakeFirst();
   return walker !== undefined;
 }

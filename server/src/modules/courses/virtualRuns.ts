@@ -1,8 +1,9 @@
 import {calculateWalkedDistanceM} from '@michikusa/core/rules/body';
-import {JAPAN_OFFSET_MS, toJapanDate} from '@michikusa/core/rules/calendar';
+import {toJapanDate} from '@michikusa/core/rules/calendar';
 import {sql} from 'kysely';
 import type {ServerContext} from '../../context';
 import type {Database, DatabaseTransaction} from '../../db/database';
+import {buildJapanDateSql} from '../../db/japanDate';
 import {lockWalker, type PostingResult} from '../../ledger/postings';
 import {completeRun, insertRun} from './runs';
 
@@ -15,7 +16,7 @@ export async function listActiveVirtualRuns(
   const stepsSinceJoining = sql<number>`(
     select coalesce(sum(steps), 0) from daily_steps
     where daily_steps.walker_id = walkers.id
-      and date >= (started_at at time zone 'UTC' + ${JAPAN_OFFSET_MS} * interval '1 millisecond')::date
+      and date >= ${buildJapanDateSql('started_at')}
       and date > coalesce(walkers.steps_earn_after, '-infinity')
       and date <= ${toJapanDate(now)}
   )`;

@@ -1,14 +1,14 @@
 import {
   getFiscalYearLastDate,
-  JAPAN_OFFSET_MS,
   type IsoDate,
 } from '@michikusa/core/rules/calendar';
 import {sql} from 'kysely';
+import {buildJapanDateSql} from '../../db/japanDate';
 
 /** The day in Japan to which a donation is booked. Standing donations are made after `fiscalYear` ends. */
 export function selectDonationDate(fiscalYear: number) {
   return sql<IsoDate>`least(
-    (donations.created_at at time zone 'UTC' + ${JAPAN_OFFSET_MS} * interval '1 millisecond')::date,
+    ${buildJapanDateSql('donations.created_at')},
     ${getFiscalYearLastDate(fiscalYear)}
   )`.as('date');
 }

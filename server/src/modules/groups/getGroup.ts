@@ -13,6 +13,7 @@ import {
 import {sql} from 'kysely';
 import type {ServerContext} from '../../context';
 import type {Database} from '../../db/database';
+import {readSnapshot} from '../../db/readSnapshot';
 import {HIGHER_TOTALS_SQL, IS_RANKABLE_SQL} from '../rankings/rankingSql';
 import {createNotMemberError, selectOwnGroups} from './queries';
 
@@ -89,31 +90,28 @@ export function getGroup(
 ): Promise<GroupDetail> {
   const dates = getPeriodDates(period, toJapanDate(clock.now()));
   // Repeatable read keeps every query on one snapshot while the job publishes the next.
-  return db
-    .transaction()
-    .setIsolationLevel('repeatable read')
-    .execute(async trx => {
-      const group = await selectOwnGroups(trx, walkerId)
-        .select(['joinCode', 'ownerId'])
-        .where('groups.id', '=', groupId)
-        .executeTakeFirstOrThrow(() => createNotMemberError(groupId));
-      const snapshot = await trx
-        .selectFrom('rankingSnapshots')
-        .select(['id', 'computedAt'])
-        .where('period', '=', period)
-        .where('firstDate', '=', dates.firstDate)
-        .where('isPublished', '=', true)
-        .executeTakeFirst();
-      const standing =
-        snapshot && (await findStanding(trx, groupId, snapshot.id));
-      const {ownerId, ...visibleFields} = group;
-      return {
-        ...visibleFields,
-        ...dates,
-        computedAt: snapshot?.computedAt.toISOString() ?? null,
-        isOwner: ownerId === walkerId,
-        standing: standing ?? null,
-        members: await listMembers(trx, walkerId, group, snapshot?.id ?? null),
-      };
-    });
+  return readSnapshot(db, async trx => {
+    const group = await selectOwnGroups(trx, walkerId)
+      .select(['joinCode', 'ownerId'])
+      .where('groups.id', '=', groupId)
+      .executeTakeFirstOrThrow(() => createNotMemberError(groupId));
+    const snapshot = await trx
+      .selectFrom('rankingSnapshots')
+      .select(['id', 'computedAt'])
+      .where('period', '=', period)
+      .where('firstDate', '=', dates.firstDate)
+      .where('isPublished', '=', true)
+      .executeTakeFirst();
+    const standing =
+      snapshot && (await findStanding(trx, groupId, snapshot.id));
+    const {ownerId, ...visibleFields} = group;
+    return {
+      ...visibleFields,
+      ...dates,
+      computedAt: snapshot?.computedAt.toISOString() ?? null,
+      isOwner: ownerId === walkerId,
+      standing: standing ?? null,
+      members: await listMembers(trx, walkerId, group, snapshot?.id ?? null),
+    };
+  });
 }

@@ -2,9 +2,7 @@ import {
   checkpointsSchema,
   milestonesSchema,
   polylinesSchema,
-  type Milestone,
 } from '@michikusa/core/contract/courseContent';
-import {ApiError} from '@michikusa/core/contract/errors';
 import type {Publication} from '@michikusa/core/contract/staff/content';
 import {
   staffRealCourseRoutes,
@@ -16,6 +14,7 @@ import type {FastifyInstance} from 'fastify';
 import type {ServerContext} from '../../context';
 import type {Database} from '../../db/database';
 import type {CourseType} from '../../db/schema';
+import {assertImagesExist} from '../images/assertImagesExist';
 import {addContentRoutes} from './addContentRoutes';
 import {
   createPublicationList,
@@ -29,27 +28,6 @@ const COURSE_BODY_LIMIT_BYTES = 32 * 1024 * 1024;
 
 type CourseInput = RealCourseInput | VirtualCourseInput;
 
-/** Ids inside jsonb have no foreign key. */
-async function assertImagesExist(
-  db: Database,
-  milestones: Milestone[],
-): Promise<void> {
-  const imageIds = [
-    ...new Set(milestones.flatMap(({imageId}) => imageId ?? [])),
-  ];
-  const images = await db
-    .selectFrom('images')
-    .select('id')
-    .where(eb => eb('id', '=', eb.fn.any(eb.val(imageIds))))
-    .execute();
-  if (images.length < imageIds.length) {
-    throw new ApiError(
-      'unknown_reference',
-      "A milestone's imageId does not exist",
-    );
-  }
-}
-
 async function toColumns(
   db: Database,
   input: CourseInput,
@@ -59,7 +37,7 @@ async function toColumns(
   const publishAt = resolvePublishAt({input, previous}, now);
   if ('milestones' in input) {
     const {status, milestones, ...columns} = input;
-    await assertImagesExist(db, milestones);
+    await assertImagesExist(db, 'milestones', milestones);
     const sortedMilestones = milestones.toSorted(
       (first, second) => first.atM - second.atM,
     );

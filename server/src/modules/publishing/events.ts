@@ -4,12 +4,11 @@ import {
   staffEventRoutes,
   type EventInput,
 } from '@michikusa/core/contract/staff/events';
-import {DEFAULT_RADIUS_M} from '@michikusa/core/rules/geo';
 import type {FastifyInstance} from 'fastify';
-import {sql, type Selectable} from 'kysely';
+import {sql} from 'kysely';
 import type {ServerContext} from '../../context';
 import type {Database} from '../../db/database';
-import type {DB} from '../../db/schema';
+import {getEventPlace, type EventRow} from '../events/eventState';
 import {addContentRoutes} from './addContentRoutes';
 import {
   createPublicationList,
@@ -36,19 +35,12 @@ function selectEvents(db: Database) {
     .select(PARTICIPANT_COUNT.as('usageCount'));
 }
 
-function toEvent(
-  row: Selectable<DB['events']> & {usageCount: number},
-  now: Date,
-) {
-  const {lat, lng, radiusM} = row;
+function toEvent(row: EventRow & {usageCount: number}, now: Date) {
   return {
     ...withPublication(row, now),
     startsAt: row.startsAt.toISOString(),
     endsAt: row.endsAt.toISOString(),
-    place:
-      lat === null || lng === null
-        ? null
-        : {lat, lng, radiusM: radiusM ?? DEFAULT_RADIUS_M},
+    place: getEventPlace(row),
   };
 }
 

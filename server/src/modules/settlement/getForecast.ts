@@ -10,9 +10,10 @@ import {
   projectYearEndPoints,
 } from '@michikusa/core/rules/settlement';
 import type {ServerContext} from '../../context';
+import {readSnapshot} from '../../db/readSnapshot';
 import {selectDonationDate} from '../donations/selectDonationDate';
 import {getPlanTerms} from './plans';
-import {readSnapshot, sumPoints, sumRemainingBalances} from './yearPoints';
+import {sumPoints, sumRemainingBalances} from './yearPoints';
 
 const MONTHS_PER_YEAR = 12;
 

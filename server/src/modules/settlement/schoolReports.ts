@@ -1,4 +1,3 @@
-import {ApiError} from '@michikusa/core/contract/errors';
 import type {Publication} from '@michikusa/core/contract/staff/content';
 import {
   schoolChoiceRoutes,
@@ -10,6 +9,7 @@ import type {z} from 'zod';
 import type {ServerContext} from '../../context';
 import type {Database} from '../../db/database';
 import {addRoute} from '../../http/router';
+import {assertImagesExist} from '../images/assertImagesExist';
 import {PHOTOS_COLUMN, selectReports} from '../impact/reports';
 import {addContentRoutes} from '../publishing/addContentRoutes';
 import {
@@ -35,22 +35,10 @@ async function buildColumns(
   previous?: Publication,
 ) {
   const {status, photos, ...columns} = input;
-  const imageIds = photos.map(photo => photo.imageId);
-  // Ids inside jsonb have no foreign key.
-  const {imageCount} = await db
-    .selectFrom('images')
-    .select(({fn}) => fn.countAll<number>().as('imageCount'))
-    .where('id', '=', eb => eb.fn.any(eb.val(imageIds)))
-    .executeTakeFirstOrThrow();
-  if (imageCount < new Set(imageIds).size) {
-    throw new ApiError(
-      'unknown_reference',
-      'An imageId in photos does not exist',
-    );
-  }
+  await assertImagesExist(db, 'photos', photos);
   return {
     ...columns,
-    imageId: imageIds[0] ?? null,
+    imageId: photos[0]?.imageId ?? null,
     photos: JSON.stringify(photos),
     publishAt: resolvePublishAt({input, previous}, now),
   };

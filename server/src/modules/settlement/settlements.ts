@@ -2,9 +2,9 @@ import {ApiError} from '@michikusa/core/contract/errors';
 import type {Settlement} from '@michikusa/core/contract/staff/settlement';
 import type {ServerContext} from '../../context';
 import type {Database, DatabaseTransaction} from '../../db/database';
+import {readSnapshot} from '../../db/readSnapshot';
 import {recordAuditEvent} from '../auditLog/recordAuditEvent';
 import {calculateSettlement} from './calculateSettlement';
-import {readSnapshot} from './yearPoints';
 import {getYearStatus, lockUnapprovedYear} from './years';
 
 type SettlementContext = Pick<ServerContext, 'db' | 'clock'>;

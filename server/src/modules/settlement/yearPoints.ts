@@ -1,21 +1,12 @@
 import {getFiscalYearEnd} from '@michikusa/core/rules/calendar';
 import {sumBy} from '@michikusa/core/rules/settlement';
 import {sql} from 'kysely';
-import type {Database, DatabaseTransaction} from '../../db/database';
+import type {Database} from '../../db/database';
 
-/** The expiry job turns balances into donations, so the two must be read in one snapshot. */
-export function readSnapshot<Result>(
-  db: Database,
-  read: (trx: DatabaseTransaction) => Promise<Result>,
-): Promise<Result> {
-  return db
-    .transaction()
-    .setIsolationLevel('repeatable read')
-    .setAccessMode('read only')
-    .execute(read);
-}
-
-/** What the expiry job would do with the balances that remain in `fiscalYear`. */
+/**
+ * What the expiry job would do with the balances that remain in `fiscalYear`. The job
+ * turns balances into donations, so the two must be read in one snapshot.
+ */
 export async function sumRemainingBalances(db: Database, fiscalYear: number) {
   const yearEndsAt = getFiscalYearEnd(fiscalYear);
   const {rows} = await sql<{

@@ -6,6 +6,7 @@ import type {Database, DatabaseTransaction} from '../../db/database';
 import type {SessionEndReason} from '../../db/schema';
 import {lockWalker} from '../../ledger/postings';
 import {generateToken, hashToken} from '../../security/secrets';
+import {findProfile} from '../profile/queries';
 
 /** A session lapses after this long without use. */
 const SESSION_LIFETIME_MS = 730 * DAY_MS;
@@ -114,11 +115,7 @@ export async function replaceSession(
       expiresAt: addMilliseconds(now, SESSION_LIFETIME_MS),
     })
     .execute();
-  const profile = await trx
-    .selectFrom('profiles')
-    .select('walkerId')
-    .where('walkerId', '=', walkerId)
-    .executeTakeFirst();
+  const profile = await findProfile(trx, walkerId);
   return {token, walkerId, hasProfile: profile !== undefined};
 }
 

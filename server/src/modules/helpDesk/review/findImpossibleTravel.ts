@@ -1,9 +1,7 @@
+import type {ArrivalTarget} from '@michikusa/core/rules/arrival';
 import {MINUTE_MS, toJapanDate} from '@michikusa/core/rules/calendar';
 import {calculateDistanceM} from '@michikusa/core/rules/geo';
-import {
-  isImpossibleTravel,
-  type CheckInArea,
-} from '@michikusa/core/rules/review';
+import {isImpossibleTravel} from '@michikusa/core/rules/review';
 import {sql} from 'kysely';
 import type {Database} from '../../../db/database';
 import type {Finding} from './findings';
@@ -14,8 +12,8 @@ const STREAM_CHUNK_SIZE = 1000;
 
 interface Trip {
   walkerId: string;
-  origin: CheckInArea & {name: string};
-  destination: CheckInArea & {name: string};
+  origin: ArrivalTarget & {name: string};
+  destination: ArrivalTarget & {name: string};
   departedAt: Date;
   arrivedAt: Date;
 }
