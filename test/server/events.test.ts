@@ -1,5 +1,5 @@
 import {expect} from 'vitest';
-import {EVENT_CODE_LIMIT} from '../../server/src/modules/events/joinEvent';
+import {EVENT_CODES_PER_WALKER} from '../../server/src/modules/events/joinEvent';
 import {TEST_NOW} from '../fakes/manualClock';
 import {countOutcomes, startRequests} from '../support/concurrency';
 import {test} from '../support/serverTest';
@@ -96,7 +96,7 @@ test('wrong codes block even the right one until the limit resets', async ({
   server,
   walker,
 }) => {
-  const {maxRequests, windowMs} = EVENT_CODE_LIMIT;
+  const {maxRequests, windowMs} = EVENT_CODES_PER_WALKER;
   const event = await insertEvent(server.db);
   const attempts = startRequests(maxRequests, index =>
     enterCode(walker, event, `WRONG${index}`),

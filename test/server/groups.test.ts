@@ -4,8 +4,8 @@ import {MAX_GROUP_MEMBERS} from '@michikusa/core/rules/groups';
 import {UNAMBIGUOUS_ALPHABET} from '@michikusa/core/rules/typedText';
 import {expect} from 'vitest';
 import {
-  ADDRESS_LOOKUP_LIMIT,
-  WALKER_LOOKUP_LIMIT,
+  JOIN_CODES_PER_ADDRESS,
+  JOIN_CODES_PER_WALKER,
 } from '../../server/src/modules/groups/joinCodes';
 import {computeRankings} from '../../server/src/modules/rankings/computeRankings';
 import {countOutcomes, startRequests} from '../support/concurrency';
@@ -151,7 +151,7 @@ test('after too many guesses even the right code is refused', async ({
   walker,
 }) => {
   const group = await insertOtherGroup(server);
-  const {maxRequests, windowMs} = WALKER_LOOKUP_LIMIT;
+  const {maxRequests, windowMs} = JOIN_CODES_PER_WALKER;
   expect(
     await countOutcomes(
       startRequests(maxRequests, () => previewGroup(walker, '000000')),
@@ -174,7 +174,7 @@ test('accounts at one address share a limit on guesses', async ({
   await previewGroup(walker, joinCode);
   await server.db
     .updateTable('rateLimits')
-    .set({requestCount: ADDRESS_LOOKUP_LIMIT.maxRequests})
+    .set({requestCount: JOIN_CODES_PER_ADDRESS.maxRequests})
     .execute();
   await expect(previewGroup(otherWalker, joinCode)).rejects.toMatchObject({
     code: 'rate_limited',

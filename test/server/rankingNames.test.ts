@@ -1,7 +1,7 @@
 import {randomUUID} from 'node:crypto';
 import {expect} from 'vitest';
 import {computeRankings} from '../../server/src/modules/rankings/computeRankings';
-import {NAME_REPORT_LIMIT} from '../../server/src/modules/rankings/reportName';
+import {NAME_REPORTS_PER_WALKER} from '../../server/src/modules/rankings/reportName';
 import {countOutcomes, startRequests} from '../support/concurrency';
 import {
   getGroup,
@@ -138,7 +138,7 @@ test('a report of an unknown walker is refused', async ({walker}) => {
 
 test('reports are rate-limited', async ({server, walker}) => {
   const {rivalId} = await insertListedRival(server, walker);
-  const {maxRequests} = NAME_REPORT_LIMIT;
+  const {maxRequests} = NAME_REPORTS_PER_WALKER;
   const requests = startRequests(maxRequests + 1, () =>
     reportName(walker, 'walker', rivalId),
   );

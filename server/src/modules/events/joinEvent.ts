@@ -8,9 +8,9 @@ import {lockWalker, postLedgerEntry} from '../../ledger/postings';
 import {consumeRateLimit, type RateLimit} from '../../security/rateLimit';
 import {getEventPlace, lockRunningEvent, type EventRow} from './eventState';
 
-/** Per walker, across all events. */
-export const EVENT_CODE_LIMIT: RateLimit = {
-  name: 'eventCode',
+/** Counted across all events. */
+export const EVENT_CODES_PER_WALKER: RateLimit = {
+  name: 'eventCodesPerWalker',
   maxRequests: 15,
   windowMs: HOUR_MS,
 };
@@ -93,7 +93,7 @@ export async function joinByCode(
   eventId: string,
   code: string,
 ): Promise<JoinResult> {
-  await consumeRateLimit(context, EVENT_CODE_LIMIT, walkerId);
+  await consumeRateLimit(context, EVENT_CODES_PER_WALKER, walkerId);
   return joinEvent(context, walkerId, eventId, ({joinCode}) => {
     if (joinCode === null) {
       throw new ApiError(

@@ -15,28 +15,28 @@ import {
 } from '../../security/rateLimit';
 import {generateCode} from '../../security/secrets';
 
-export const WALKER_LOOKUP_LIMIT: RateLimit = {
-  name: 'join_codes_per_walker',
+export const JOIN_CODES_PER_WALKER: RateLimit = {
+  name: 'joinCodesPerWalker',
   maxRequests: 60,
   windowMs: DAY_MS,
 };
 /** A whole company may join from one office address on the day it hands out its code. */
-export const ADDRESS_LOOKUP_LIMIT: RateLimit = {
-  name: 'join_codes_per_address',
+export const JOIN_CODES_PER_ADDRESS: RateLimit = {
+  name: 'joinCodesPerAddress',
   maxRequests: 5000,
   windowMs: HOUR_MS,
 };
 
 /** Every use of a code counts, right or wrong, so that a caller past the limit learns nothing. */
-export async function consumeLookupLimits(
+export async function limitJoinCodeLookups(
   context: ServerContext,
   walkerId: string,
   request: FastifyRequest,
 ): Promise<void> {
-  await consumeRateLimit(context, WALKER_LOOKUP_LIMIT, walkerId);
+  await consumeRateLimit(context, JOIN_CODES_PER_WALKER, walkerId);
   await consumeRateLimit(
     context,
-    ADDRESS_LOOKUP_LIMIT,
+    JOIN_CODES_PER_ADDRESS,
     getClientAddress(request),
   );
 }

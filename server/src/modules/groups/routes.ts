@@ -4,7 +4,7 @@ import type {ServerContext} from '../../context';
 import {addRoute} from '../../http/router';
 import {lockWalker} from '../../ledger/postings';
 import {getGroup} from './getGroup';
-import {consumeLookupLimits} from './joinCodes';
+import {limitJoinCodeLookups} from './joinCodes';
 import {createGroup, joinGroup, previewGroup} from './joinGroup';
 import {leaveGroup} from './membership';
 import {removeMember, renameGroup, renewJoinCode} from './ownerControls';
@@ -25,12 +25,12 @@ export function registerGroupRoutes(
   );
 
   addRoute(app, groupRoutes.previewGroup, async ({walkerId, body, request}) => {
-    await consumeLookupLimits(context, walkerId, request);
+    await limitJoinCodeLookups(context, walkerId, request);
     return previewGroup(db, walkerId, body.code);
   });
 
   addRoute(app, groupRoutes.joinGroup, async ({walkerId, body, request}) => {
-    await consumeLookupLimits(context, walkerId, request);
+    await limitJoinCodeLookups(context, walkerId, request);
     return joinGroup(context, walkerId, body.code);
   });
 

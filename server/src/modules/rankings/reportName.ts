@@ -7,8 +7,8 @@ import {requireFound} from '../../http/requireFound';
 import {lockWalker} from '../../ledger/postings';
 import {consumeRateLimit, type RateLimit} from '../../security/rateLimit';
 
-export const NAME_REPORT_LIMIT: RateLimit = {
-  name: 'name_reports',
+export const NAME_REPORTS_PER_WALKER: RateLimit = {
+  name: 'nameReportsPerWalker',
   maxRequests: 60,
   windowMs: DAY_MS,
 };
@@ -41,7 +41,7 @@ export async function reportName(
   if (report.id === reporterId) {
     throw new ApiError('invalid_request', "id is the reporter's own");
   }
-  await consumeRateLimit(context, NAME_REPORT_LIMIT, reporterId);
+  await consumeRateLimit(context, NAME_REPORTS_PER_WALKER, reporterId);
   const subjectColumn = report.subject === 'group' ? 'groupId' : 'walkerId';
 
   await context.db.transaction().execute(async trx => {

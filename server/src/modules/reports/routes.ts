@@ -15,8 +15,8 @@ import {REPORT_TEXTS} from './tables/texts';
 import {toCsvRows} from './tables/toCsvRows';
 
 /** For all staff together. */
-export const RECOMPUTATION_LIMIT: RateLimit = {
-  name: 'reportRecomputations',
+export const RECOMPUTATIONS_PER_CITY: RateLimit = {
+  name: 'reportRecomputationsPerCity',
   maxRequests: 6,
   windowMs: HOUR_MS,
 };
@@ -59,7 +59,7 @@ export function registerReportRoutes(
   );
 
   addRoute(app, reportRoutes.recomputeReports, async ({staff}) => {
-    await consumeRateLimit(context, RECOMPUTATION_LIMIT, 'city');
+    await consumeRateLimit(context, RECOMPUTATIONS_PER_CITY, 'city');
     await db.transaction().execute(async trx => {
       await enqueueJob(trx, computeReportsJob);
       await recordAuditEvent(
