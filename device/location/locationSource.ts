@@ -35,7 +35,7 @@ export function createLocationSource(storage: KeyValueStorage): LocationSource {
     }
     if (Platform.OS === 'ios') {
       configureNativeWatch(request !== null);
-      await watch.restart();
+      await watch.restartWatch();
     } else if (request) {
       await startTrackingService(request.title, request.body);
     } else {

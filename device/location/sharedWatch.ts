@@ -18,7 +18,7 @@ interface Subscriber {
 export interface SharedWatch {
   subscribe: LocationSource['watchPosition'];
   /** Replaces a running native watch with a new one. */
-  restart(): Promise<void>;
+  restartWatch(): Promise<void>;
 }
 
 /** One native watch for all subscribers: the library applies only its first watcher's options. */
@@ -49,17 +49,17 @@ export function createSharedWatch(
     [...subscribers].forEach(({onFailure}) => onFailure(failure));
   }
 
-  function stop(): void {
+  function stopWatch(): void {
     clearTimeout(timeoutTimer);
     stopNativeWatch?.();
     stopNativeWatch = null;
     currentFailure = null;
   }
 
-  async function restart(): Promise<void> {
+  async function restartWatch(): Promise<void> {
     // Android's fused provider throws on the main thread when it starts without permission.
     const isPermitted = await hasPermission().catch(() => false);
-    stop();
+    stopWatch();
     if (subscribers.size === 0) {
       return;
     }
@@ -74,26 +74,26 @@ export function createSharedWatch(
   // A watch that started with location turned off never resumes, and neither system lets one start in the background.
   function recoverFromFailure(): void {
     if (currentFailure && isInForeground()) {
-      void restart();
+      void restartWatch();
     }
   }
 
   subscribeToForeground(recoverFromFailure);
 
   return {
-    restart,
+    restartWatch,
     subscribe(onFix, onFailure) {
       const subscriber = {onFix, onFailure};
       subscribers.add(subscriber);
       if (subscribers.size === 1) {
-        void restart();
+        void restartWatch();
       } else {
         recoverFromFailure();
       }
       return () => {
         subscribers.delete(subscriber);
         if (subscribers.size === 0) {
-          stop();
+          stopWatch();
         }
       };
     },

@@ -1,8 +1,8 @@
 import {toJapanDate} from '@michikusa/core/rules/calendar';
 import {listExpiryReminderTimes} from '@michikusa/core/rules/expiryReminders';
 import type {AppRuntime} from '../runtime/appRuntime';
-import {buildPointSummaryQuery} from '../utils/hooks/points/usePointSummary';
 import {i18n} from '../utils/i18n';
+import {buildPointSummaryQuery} from './pointSummaryQuery';
 
 type ReminderDependencies = Pick<
   AppRuntime,

@@ -2,7 +2,7 @@ import type {CourseSummary} from '@michikusa/core/contract/courses';
 import Routing from 'iconsax-react-nativejs/dist/esm/Routing';
 import {useTranslation} from 'react-i18next';
 import {useAppNavigation} from '../../../navigation/useAppNavigation';
-import {useAreaName} from '../../../utils/hooks/courses/useAreaName';
+import {useAreaName} from '../../../utils/hooks/city/useAreaName';
 import {useWalkFormat} from '../../../utils/hooks/courses/useWalkFormat';
 import {CourseTags} from './CourseTags';
 import {CoverCard} from './CoverCard';

@@ -8,7 +8,7 @@ import {Card} from '../../../components/cards/Card';
 import {ListRow} from '../../../components/cards/ListRow';
 import {Banner} from '../../../components/feedback/Banner';
 import {buildMarker} from '../../../utils/helpers/mapMarkers';
-import {useAreaName} from '../../../utils/hooks/courses/useAreaName';
+import {useAreaName} from '../../../utils/hooks/city/useAreaName';
 import {useWalkFormat} from '../../../utils/hooks/courses/useWalkFormat';
 import {CourseRoute} from './CourseRoute';
 import {CourseTags} from './CourseTags';

@@ -10,20 +10,25 @@ import {useTranslation} from 'react-i18next';
 export function useDateFormat() {
   const {t} = useTranslation();
 
-  function formatWithTemplate(
-    template: 'date' | 'day' | 'month',
-    date: IsoDate,
-  ): string {
+  function getNamedParts(date: IsoDate) {
     const {year, month, day, weekday} = getDateParts(date);
-    return t(`common.dates.${template}`, {
+    return {
       year,
       day,
       month: t('common.dates.monthNames').split(' ')[month - 1],
       weekday: t('common.dates.weekdayNames').split(' ')[weekday],
-    });
+    };
+  }
+
+  function formatWithTemplate(
+    template: 'date' | 'day' | 'month',
+    date: IsoDate,
+  ): string {
+    return t(`common.dates.${template}`, getNamedParts(date));
   }
 
   return {
+    getNamedParts,
     /** 2026年10月14日 */
     formatDate: (date: IsoDate) => formatWithTemplate('date', date),
     /** 10月14日(水) */

@@ -2,8 +2,8 @@ import {useQuery} from '@tanstack/react-query';
 import {useEffect} from 'react';
 import {useTranslation} from 'react-i18next';
 import {scheduleExpiryReminders} from '../../../services/expiryReminders';
+import {buildPointSummaryQuery} from '../../../services/pointSummaryQuery';
 import {useRuntime} from '../common/useRuntime';
-import {buildPointSummaryQuery} from '../points/usePointSummary';
 
 /** Reschedules after every fetch of the balance, and after a change of language. */
 export function useExpiryReminders(): void {

@@ -4,8 +4,7 @@ import {
   YOUNGEST_AGE_BAND,
 } from '@michikusa/core/rules/rankings';
 import {useTranslation} from 'react-i18next';
-import {useCity} from '../city/useCity';
-import {useLocalizedName} from '../city/useLocalizedName';
+import {useAreaName} from '../city/useAreaName';
 
 function getAgeBandKey(ageBand: number) {
   if (ageBand === YOUNGEST_AGE_BAND) {
@@ -20,8 +19,7 @@ export function useSegmentName(
   {ageBand, areaId}: Ranking,
 ): string {
   const {t} = useTranslation();
-  const getLocalizedName = useLocalizedName();
-  const area = useCity().data?.areas.find(({id}) => id === areaId);
+  const areaName = useAreaName(areaId);
 
   if (scope === 'overall') {
     return t('ranking.wholeCity');
@@ -29,7 +27,5 @@ export function useSegmentName(
   if (scope === 'ageBand') {
     return t(`ranking.ageBands.${getAgeBandKey(ageBand)}`, {age: ageBand});
   }
-  return scope === 'area' && area
-    ? getLocalizedName(area)
-    : t(`ranking.scopes.${scope}`);
+  return scope === 'area' && areaName ? areaName : t(`ranking.scopes.${scope}`);
 }

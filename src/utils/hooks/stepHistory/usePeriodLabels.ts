@@ -6,16 +6,7 @@ import {useDateFormat} from '../common/useDateFormat';
 
 export function usePeriodLabels(unit: BarUnit) {
   const {t} = useTranslation();
-  const {formatDay, formatMonth} = useDateFormat();
-
-  function getNamedParts(date: IsoDate) {
-    const {month, day, weekday} = getDateParts(date);
-    return {
-      day,
-      month: t('common.dates.monthNames').split(' ')[month - 1],
-      weekday: t('common.dates.weekdayNames').split(' ')[weekday],
-    };
-  }
+  const {formatDay, formatMonth, getNamedParts} = useDateFormat();
 
   const formatShortDate = (date: IsoDate) =>
     t('records.shortDate', getNamedParts(date));

@@ -1,5 +1,5 @@
-import {useCity} from '../city/useCity';
-import {useLocalizedName} from '../city/useLocalizedName';
+import {useCity} from './useCity';
+import {useLocalizedName} from './useLocalizedName';
 
 export function useAreaName(areaId: string | null): string | undefined {
   const getLocalizedName = useLocalizedName();
