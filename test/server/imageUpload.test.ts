@@ -69,11 +69,11 @@ test('too many pixels are refused from the header alone', async ({server}) => {
 
 test('only old uploads that nothing uses are purged', async ({server}) => {
   const png = await createImage().png().toBuffer();
-  const upload = async () => (await uploadImage(server, png)).id;
+  const uploadPng = async () => (await uploadImage(server, png)).id;
   const [coverId, milestoneId] = [
-    await upload(),
-    await upload(),
-    await upload(),
+    await uploadPng(),
+    await uploadPng(),
+    await uploadPng(),
   ];
   const courses = await createContentClient(server, 'virtualCourses');
   await courses.create({
@@ -81,7 +81,7 @@ test('only old uploads that nothing uses are purged', async ({server}) => {
     milestones: [{atM: 1, title: '峠', description: '', imageId: milestoneId}],
   });
   server.clock.advanceTime(8 * DAY_MS);
-  const recentId = await upload();
+  const recentId = await uploadPng();
   await purgeExpiredJob.run(server.context);
   const images = await server.db.selectFrom('images').select('id').execute();
   expect(images.map(image => image.id).sort()).toEqual(

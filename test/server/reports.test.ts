@@ -289,10 +289,10 @@ test('a rally is taken up with one stamp, and its few finishers are hidden', asy
 }) => {
   const rally = await insertRally(server.db);
   const walkerIds = await insertCohort(server, 10);
-  const stamp = (walkerId, spot) =>
+  const insertStamp = (walkerId, spot) =>
     stampSpot(server.context, walkerId, spot.id, buildFix(spot));
-  await Promise.all(walkerIds.map(id => stamp(id, rally.spots[0])));
-  await Promise.all(rally.spots.map(spot => stamp(walkerIds[0], spot)));
+  await Promise.all(walkerIds.map(id => insertStamp(id, rally.spots[0])));
+  await Promise.all(rally.spots.map(spot => insertStamp(walkerIds[0], spot)));
   const {reports} = await computeDashboard(server);
   expect(toRowArrays(reports.events)).toEqual([[rally.title, 10, null]]);
 });
