@@ -15,7 +15,7 @@ interface Subscriber {
   onFailure: (failure: LocationFailure) => void;
 }
 
-export interface SharedWatch {
+interface SharedWatch {
   subscribe: LocationSource['watchPosition'];
   /** Replaces a running native watch with a new one. */
   restartWatch(): Promise<void>;

@@ -11,7 +11,7 @@ import type {
 } from '../store/pendingRequests';
 import {isFinalRefusal} from './apiErrors';
 
-export interface SpendingDependencies {
+interface SpendingDependencies {
   api: Api;
   stores: Pick<AppStores, 'session' | 'pendingRequests'>;
 }

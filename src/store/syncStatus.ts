@@ -4,7 +4,7 @@ import {createStore} from 'zustand/vanilla';
 import type {HealthAccess} from '../ports/stepSource';
 import type {QueuedSteps} from './syncQueue';
 
-export interface SyncStatus {
+interface SyncStatus {
   /** Null until the first check. */
   healthAccess: HealthAccess | null;
   /** iOS reports denied access as an empty store, so an empty week counts as not connected. */

@@ -6,12 +6,11 @@ import {
   idSchema,
 } from './fields';
 
-export const COURSE_TYPES = ['real', 'virtual'] as const;
 export const MAX_COURSE_LENGTH_M = 5_000_000;
 export const MAX_POLYLINES = 100;
-export const MAX_POLYLINE_POINTS = 5000;
+const MAX_POLYLINE_POINTS = 5000;
 export const MAX_CHECKPOINTS = 50;
-export const MAX_MILESTONES = 100;
+const MAX_MILESTONES = 100;
 
 export const radiusSchema = z.int().min(10).max(1000);
 
@@ -29,13 +28,12 @@ export type Checkpoint = z.infer<typeof checkpointSchema>;
 /** The format of `courses.checkpoints` and `course_runs.checkpoints`. */
 export const checkpointsSchema = z.array(checkpointSchema).max(MAX_CHECKPOINTS);
 
-export const milestoneSchema = z.object({
+const milestoneSchema = z.object({
   atM: z.int().min(0).max(MAX_COURSE_LENGTH_M),
   title: createLineSchema(100),
   description: createParagraphSchema(500, 0),
   imageId: idSchema.nullable(),
 });
-export type Milestone = z.infer<typeof milestoneSchema>;
 
 /** The format of `courses.milestones`. */
 export const milestonesSchema = z.array(milestoneSchema).max(MAX_MILESTONES);

@@ -55,7 +55,6 @@ export const courseRunSchema = z.object({
   /** What completing this run earned. */
   pointsAwarded: z.int(),
 });
-export type CourseRun = z.infer<typeof courseRunSchema>;
 
 const runReplySchema = z.object({
   run: courseRunSchema,

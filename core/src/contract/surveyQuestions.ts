@@ -2,7 +2,7 @@ import {z} from 'zod';
 import {createLineSchema, createParagraphSchema} from './fields';
 
 export const MAX_SURVEY_QUESTIONS = 50;
-export const MAX_QUESTION_OPTIONS = 20;
+const MAX_QUESTION_OPTIONS = 20;
 export const MAX_TEXT_ANSWER_LENGTH = 1000;
 export const SCALE_VALUES = [1, 2, 3, 4, 5] as const;
 

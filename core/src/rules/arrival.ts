@@ -2,7 +2,7 @@ import {ApiError} from '../contract/errors';
 import {findNearest} from './direction';
 import {calculateDistanceM, type Coordinate} from './geo';
 
-export const MAX_FIX_ACCURACY_M = 100;
+const MAX_FIX_ACCURACY_M = 100;
 export const MAX_FIX_AGE_MS = 30_000;
 
 export interface ReportedFix extends Coordinate {

@@ -6,7 +6,7 @@ export const EARNING_STATUSES = [
   'yearClosed',
   'earnedByDeletedAccount',
 ] as const;
-export type EarningStatus = (typeof EARNING_STATUSES)[number];
+type EarningStatus = (typeof EARNING_STATUSES)[number];
 
 export function getEarningStatus(
   date: IsoDate,
@@ -21,7 +21,7 @@ export function getEarningStatus(
     : 'earning';
 }
 
-export interface CreditedDay {
+interface CreditedDay {
   earningStatus: EarningStatus;
   /** The day's step awards plus the amounts of its earlier corrections. */
   creditedPoints: number;

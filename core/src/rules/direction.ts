@@ -10,7 +10,7 @@ const COMPASS_POINTS = [
   'west',
   'northWest',
 ] as const;
-export type CompassPoint = (typeof COMPASS_POINTS)[number];
+type CompassPoint = (typeof COMPASS_POINTS)[number];
 
 /** The initial bearing in degrees clockwise from north, from 0 to below 360. */
 export function calculateBearing(

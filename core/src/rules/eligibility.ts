@@ -1,7 +1,7 @@
 import {getDateParts, toJapanDate} from './calendar';
 
 export const AFFILIATIONS = ['resident', 'worker', 'student', 'none'] as const;
-export type Affiliation = (typeof AFFILIATIONS)[number];
+type Affiliation = (typeof AFFILIATIONS)[number];
 
 export const MIN_DRAW_AGE = 18;
 

@@ -5,7 +5,7 @@ import {calculateDistanceM} from './geo';
 export const REVIEW_PERIOD_DAYS = 90;
 /** About 30 km on foot. */
 export const IMPLAUSIBLE_DAILY_STEPS = 40_000;
-export const MAX_TRAVEL_SPEED_KMH = 100;
+const MAX_TRAVEL_SPEED_KMH = 100;
 /** Days of one week on which two accounts' totals must agree. */
 export const MIN_IDENTICAL_DAYS = 5;
 

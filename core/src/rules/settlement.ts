@@ -6,20 +6,20 @@ import {
 
 export const DEFAULT_POINTS_PER_YEN = 10;
 
-export interface ConversionTerms {
+interface ConversionTerms {
   pointsPerYen: number;
   /** Null until the city sets it; nothing is capped meanwhile. */
   budgetYen: number | null;
 }
 
-export interface SchoolPoints {
+interface SchoolPoints {
   id: string;
   isActive: boolean;
   /** Points donated to this school by name. */
   points: number;
 }
 
-export interface Apportionment<School> {
+interface Apportionment<School> {
   /** The value of the payable points before the budget applies. */
   uncappedYen: number;
   totalYen: number;

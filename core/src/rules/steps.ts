@@ -1,4 +1,4 @@
-export interface StepThreshold {
+interface StepThreshold {
   steps: number;
   points: number;
 }

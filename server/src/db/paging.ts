@@ -2,7 +2,7 @@ import type {SortOrder} from '@michikusa/core/contract/staff/lists';
 import {sql, type SelectQueryBuilder, type SqlBool} from 'kysely';
 import type {Database} from './database';
 
-export interface PageRequest<SortField> {
+interface PageRequest<SortField> {
   page: number;
   perPage: number;
   sort: SortField;

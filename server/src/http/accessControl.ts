@@ -5,7 +5,7 @@ import type {ServerContext} from '../context';
 import {authenticateWalker} from '../modules/signIn/sessions';
 import {authenticateStaff, type StaffIdentity} from '../modules/staff/sessions';
 
-export interface Caller {
+interface Caller {
   walkerId?: string;
   staff?: StaffIdentity;
 }

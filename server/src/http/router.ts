@@ -21,7 +21,7 @@ type CallerOf<Access> = Access extends 'public'
     ? {walkerId: string}
     : {staff: StaffIdentity};
 
-export type HandlerInput<Route extends RouteDefinition> = {
+type HandlerInput<Route extends RouteDefinition> = {
   [Part in keyof Route & RequestPart]: z.output<Route[Part]>;
 } & CallerOf<Route['access']> & {request: FastifyRequest; reply: FastifyReply};
 

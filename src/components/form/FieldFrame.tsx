@@ -2,7 +2,7 @@ import {useEffect, type ReactNode} from 'react';
 import {AccessibilityInfo, Platform, View} from 'react-native';
 import {AppText} from '../AppText';
 
-export interface FieldFrameProps {
+interface FieldFrameProps {
   label: string;
   hint?: string;
   error?: string;

@@ -12,7 +12,7 @@ import {advanceQueuedDate} from './stepCursors';
 
 type QueueStore = AppStores['syncQueue'];
 export type WeightChange = Pick<QueuedWeight, 'date' | 'weightKg'>;
-export type RefusedRecord = QueuedRecord & {refusal: Refusal};
+type RefusedRecord = QueuedRecord & {refusal: Refusal};
 
 function shouldKeepQueuedTotal(
   queued: QueuedSteps,

@@ -4,7 +4,7 @@ import type {Unsubscribe} from '../../ports/subscription';
 import type {WalkDependencies} from './dependencies';
 import {watchUsableFixes, type PositionProblem} from './positionFixes';
 
-export interface WatchStatus {
+interface WatchStatus {
   /** The latest usable fix. It is kept in memory only. */
   fix: PositionFix | null;
   problem: PositionProblem | null;

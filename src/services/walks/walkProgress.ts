@@ -7,7 +7,7 @@ export interface WalkCheckpoint extends Checkpoint {
 }
 
 /** `unconfirmed`: every checkpoint is passed, and the server has yet to hear of some. */
-export type WalkPhase =
+type WalkPhase =
   'tracking' | 'unconfirmed' | 'completed' | 'timedOut' | 'gaveUp';
 
 export function listCheckpoints({

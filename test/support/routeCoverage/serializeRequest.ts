@@ -1,7 +1,7 @@
 const NESTING_DEPTH = 20_000;
 
 /** JSON that `JSON.stringify` cannot produce. A body holds the key where the text is to go. */
-export const RAW_JSON_BY_MARKER = {
+const RAW_JSON_BY_MARKER = {
   '<infinity>': '1e999',
   '<nested arrays>': '['.repeat(NESTING_DEPTH) + ']'.repeat(NESTING_DEPTH),
   '<nested objects>': `${'{"a":'.repeat(NESTING_DEPTH)}1${'}'.repeat(NESTING_DEPTH)}`,

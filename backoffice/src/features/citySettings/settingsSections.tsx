@@ -94,7 +94,7 @@ function AppInputs() {
   );
 }
 
-export interface SettingsSection {
+interface SettingsSection {
   name: string;
   Inputs: ComponentType;
   sources: (keyof CitySettingsInput)[];

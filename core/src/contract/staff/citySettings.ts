@@ -16,7 +16,7 @@ import {
 import {ADMINISTRATOR_ROLES} from './roles';
 import {emailSchema} from './session';
 
-export const MAX_AREAS = 100;
+const MAX_AREAS = 100;
 /** The `version` of the first set-up. */
 export const UNSAVED_VERSION = 0;
 

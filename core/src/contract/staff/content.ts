@@ -12,7 +12,7 @@ import {createListQuerySchema, createPageSchema} from './lists';
 import {PUBLISHING_ROLES} from './roles';
 
 /** More than a year of step points, so a larger award is a typing error. */
-export const MAX_AWARD_POINTS = 10_000;
+const MAX_AWARD_POINTS = 10_000;
 
 export const PUBLICATION_STATUSES = [
   'draft',

@@ -80,7 +80,6 @@ const eventDetailSchema = eventSummarySchema.extend({
   joinCode: z.string().nullable(),
   spots: z.array(spotInputSchema),
 });
-export type EventDetail = z.infer<typeof eventDetailSchema>;
 
 export const staffEventRoutes = defineContentRoutes('events', {
   input: eventInputSchema,

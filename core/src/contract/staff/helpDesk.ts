@@ -23,7 +23,7 @@ import {HELP_DESK_ROLES} from './roles';
 
 export const MAX_WALKER_MATCHES = 50;
 /** Above the 7,320 points that a year of steps can earn. */
-export const MAX_ADJUSTMENT_POINTS = 10_000;
+const MAX_ADJUSTMENT_POINTS = 10_000;
 const MAX_BIRTH_YEAR = 2999;
 
 export const reasonSchema = createLineSchema(200);

@@ -31,7 +31,7 @@ export const MAX_IMPORT_RECORDS: Record<ImportKind, number> = {
 };
 export const MAX_LISTED_ROWS_PER_REASON = 500;
 export const MAX_IMPORTED_NAME_LENGTH = 100;
-export const MAX_IMPORTED_ADDRESS_LENGTH = 200;
+const MAX_IMPORTED_ADDRESS_LENGTH = 200;
 export const MAX_IMPORTED_DESCRIPTION_LENGTH = 500;
 
 export const SKIP_REASONS = [

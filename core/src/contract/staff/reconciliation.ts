@@ -8,7 +8,7 @@ import {ADMINISTRATOR_ROLES} from './roles';
 export const MAX_STORED_DIFFERENCES = 500;
 
 /** docs/correctness.md defines each kind. */
-export const DIFFERENCE_KINDS = [
+const DIFFERENCE_KINDS = [
   ...LEDGER_KINDS,
   'balance',
   'donationTickets',

@@ -10,8 +10,8 @@ import {defineRoutes} from '../route';
 import {hasUniqueValues} from './fields';
 import {ADMINISTRATOR_ROLES} from './roles';
 
-export const MAX_POINTS_PER_YEN = 1000;
-export const MAX_YEN = 2_000_000_000;
+const MAX_POINTS_PER_YEN = 1000;
+const MAX_YEN = 2_000_000_000;
 const MAX_TARGET_COUNT = 5000;
 
 const targetYenSchema = z.int().min(1).max(MAX_YEN);

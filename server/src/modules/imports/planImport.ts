@@ -22,7 +22,7 @@ export interface ImportRules<Value, Stored extends Value> {
   findProtection?: (stored: Stored) => SkipReason | undefined;
 }
 
-export type PlannedRow<Value> = PreviewRow<Value> & {storedId?: string};
+type PlannedRow<Value> = PreviewRow<Value> & {storedId?: string};
 
 /** An import never erases: a value that the file lacks is no change. */
 export function compareField(

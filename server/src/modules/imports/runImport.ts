@@ -27,7 +27,7 @@ export interface ImportTarget<Value, Stored extends Value> {
   writeRecords: (trx: Database, writes: RecordWrite<Value>[]) => Promise<void>;
 }
 
-export interface SaveRequest<Value> {
+interface SaveRequest<Value> {
   fileName: string;
   rows: SourceRow<Value>[];
   /** Defaults to every row. */

@@ -1,7 +1,7 @@
 import type {JobDefinition} from '../../jobs/job';
 import {computeRankings} from './computeRankings';
 
-export const computeRankingsJob: JobDefinition = {
+const computeRankingsJob: JobDefinition = {
   name: 'compute_rankings',
   schedule: '0 * * * *',
   run: computeRankings,

@@ -9,7 +9,7 @@ import {requireFound} from '../../http/requireFound';
 import type {RankedRow} from './leaderLists';
 import {SCOPE_SQL} from './rankingSql';
 
-export interface OwnRanks {
+interface OwnRanks {
   birthYear: number;
   areaId: string;
   isExcluded: boolean;

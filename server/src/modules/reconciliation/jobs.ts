@@ -1,7 +1,7 @@
 import type {JobDefinition} from '../../jobs/job';
 import {runReconciliation} from './runReconciliation';
 
-export const reconcileLedgerJob: JobDefinition = {
+const reconcileLedgerJob: JobDefinition = {
   name: 'reconcile_ledger',
   // 02:40 in Japan.
   schedule: '40 17 * * *',

@@ -15,7 +15,7 @@ import {REPORT_TEXTS} from './tables/texts';
 import {toCsvRows} from './tables/toCsvRows';
 
 /** For all staff together. */
-export const RECOMPUTATIONS_PER_CITY: RateLimit = {
+const RECOMPUTATIONS_PER_CITY: RateLimit = {
   name: 'reportRecomputationsPerCity',
   maxRequests: 6,
   windowMs: HOUR_MS,

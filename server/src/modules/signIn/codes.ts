@@ -9,7 +9,7 @@ import type {ServerContext} from '../../context';
 import {DIGIT_ALPHABET, generateCode, hashSecret} from '../../security/secrets';
 
 /** A code is valid only for the purpose that its message names. */
-export type CodePurpose = 'signIn' | 'accountDeletion';
+type CodePurpose = 'signIn' | 'accountDeletion';
 
 function hashCode(
   context: ServerContext,

@@ -21,7 +21,7 @@ const MAX_PIN_CHECKPOINTS = 20;
 const MIN_INTERVAL_M = 500;
 const MAX_INTERVAL_COUNT = 10;
 
-export interface CheckpointHint extends Coordinate {
+interface CheckpointHint extends Coordinate {
   name: string;
   /** True for a pin in the same layer as the course's lines. */
   isOwn: boolean;

@@ -23,15 +23,12 @@ type ColumnIndexes<Field extends string> = Map<Field | 'name', number>;
 /** Returns the field's cell, or an empty string where the file has no such column. */
 export type CellReader<Field extends string> = (field: Field) => string;
 
-export interface TableFormat<Field extends string, Value> {
+interface TableFormat<Field extends string, Value> {
   headerPatterns: HeaderPatterns<Field>;
   parseRow: (readCell: CellReader<Field>) => Value | SkipReason;
 }
 
-export interface ParsedTable<
-  Field extends string,
-  Value,
-> extends ParsedFile<Value> {
+interface ParsedTable<Field extends string, Value> extends ParsedFile<Value> {
   /** The header that each field was read from. */
   columns: Partial<Record<Field | 'name', string>>;
 }
