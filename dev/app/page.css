@@ -28,6 +28,11 @@ body {
   overflow: hidden;
 }
 
+/* Hinting erases this font's underscore at some sizes on low-density screens. */
+* {
+  text-rendering: geometricPrecision;
+}
+
 /* Fields draw their own focus border, as on a phone. */
 input:not(#dev-panel *),
 textarea {
