@@ -151,3 +151,28 @@ test('denied or approximate location disables the start and offers settings', as
   await phone.setState({locationAccess: 'precise'});
   await expect(phone.getButton('歩きはじめる')).toBeEnabled();
 });
+
+test('signing out waits for the checkpoints of a walk finished offline', async ({
+  phone,
+  page,
+  server,
+  walker,
+}) => {
+  await launchWalk(phone, walker, await insertCourse(server.db));
+  await phone.setState({network: 'offline'});
+  for (const checkpoint of CHECKPOINTS) {
+    await movePhone(phone, checkpoint);
+  }
+  await expect
+    .poll(() => listLocationRequests(phone))
+    .toEqual(ONE_TRACKING_SESSION);
+  await page.goto('/settings');
+  await phone.pressButton('ログアウト');
+  await phone.pressButton('ログアウトする');
+  await expect(page.getByRole('alert')).toContainText('通信できませんでした');
+
+  await phone.setState({network: 'online'});
+  await phone.pressButton('ログアウトする');
+  await expect(phone.getButton('はじめる・ログイン')).toBeVisible();
+  expect(await getBalance(walker)).toBe(30);
+});

@@ -21,6 +21,7 @@ export function AccountSettings() {
   function closeSheet() {
     setOpenSheet(null);
     dataExport.reset();
+    signOut.reset();
   }
 
   return (
@@ -65,6 +66,7 @@ export function AccountSettings() {
         message={t('settings.signOut.message')}
         confirmLabel={t('settings.signOut.confirm')}
         isBusy={signOut.isPending}
+        error={signOut.error}
         onConfirm={signOut.mutate}
         onClose={closeSheet}
       />
