@@ -7,7 +7,7 @@ describe.each(BACKENDS)('$name', ({startBackend}) => {
   test('describes the city', async () => {
     const {api} = await startBackend();
     expect(await api.city.getCity()).toMatchObject({
-      ...cityReplies.getCity(),
+      ...cityReplies.getCity({minimumAppVersion: '1.0.0'}),
       areas: [{name: '北区'}, {name: '南区'}],
     });
   });
