@@ -11,7 +11,7 @@ import type {ServerContext} from './src/context';
 import {prepareDatabase} from './src/db/migrate';
 import {openWorkloadDatabases} from './src/db/workloads';
 import {buildMetricsServer} from './src/http/metrics';
-import {startJobRunner} from './src/jobs/runner';
+import {superviseJobRunner} from './src/jobs/supervisor';
 import {runCommand, SetupError} from './src/setupError';
 
 const SHUTDOWN_TIMEOUT_MS = 120_000;
@@ -96,17 +96,14 @@ runCommand(async () => {
   }
   // Listening comes first: exiting over a port in use must not leave a job locked.
   await startListening(app, settings.address);
-  const jobRunner = await startJobRunner({...context, ...databases.jobs});
+  const jobsStopped = superviseJobRunner(
+    {...context, ...databases.jobs},
+    stopSignal,
+  );
 
-  // A runner that has failed ends the process, so that its supervisor restarts it.
-  await Promise.race([stopSignal, jobRunner.promise]);
+  await stopSignal;
   logger.info('Shutting down');
   startShutdownTimer(logger);
-  const stopJobRunner = () =>
-    jobRunner.stop().catch(() => {
-      logger.error('The job runner had failed');
-      process.exitCode = 1;
-    });
-  await Promise.all([app.close(), metricsServer.close(), stopJobRunner()]);
+  await Promise.all([app.close(), metricsServer.close(), jobsStopped]);
   await Promise.all(Object.values(databases).map(({pool}) => pool.end()));
 });

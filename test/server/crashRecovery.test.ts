@@ -99,6 +99,15 @@ async function startBusyServers() {
   };
 }
 
+function waitForRecordedFailure(pool) {
+  return vi.waitUntil(async () => {
+    const {rowCount} = await pool.query(
+      'select from graphile_worker.jobs where last_error is not null',
+    );
+    return rowCount > 0;
+  }, POLL_OPTIONS);
+}
+
 async function expectRequestsAppliedOnce(pool, acknowledgements) {
   for (const {walkerId, receipts, steps} of acknowledgements) {
     const {rows} = await pool.query(
@@ -173,6 +182,11 @@ test('after a database outage both servers resume, and complete their requests a
     [databaseName],
   );
   await first.waitForOutput(/Failed task \d+ \(expire_points/);
+  // The runner stops, unless a connection lived just long enough to record the failure.
+  await Promise.any([
+    first.waitForOutput(/Runner stopping/),
+    waitForRecordedFailure(pool),
+  ]);
   await second.waitForOutput(/Database unavailable/);
   await releaseLocks();
   await runMaintenanceQuery(

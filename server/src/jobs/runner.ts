@@ -55,7 +55,7 @@ export function startJobRunner(
     events,
     concurrency: JOB_CONCURRENCY,
     parsedCronItems: parseCronItems(buildCronItems(jobs)),
-    // Only batched results are retried. Otherwise a job that ends during a database outage crashes the process.
+    // Without batching, a job that ends during a database outage crashes the process.
     preset: {worker: {completeJobBatchDelay: 0, failJobBatchDelay: 0}},
   });
 }
