@@ -174,5 +174,5 @@ test('signing out waits for the checkpoints of a walk finished offline', async (
   await phone.setState({network: 'online'});
   await phone.pressButton('ログアウトする');
   await expect(phone.getButton('はじめる・ログイン')).toBeVisible();
-  expect(await getBalance(walker)).toBe(30);
+  expect(await getBalance(await server.signIn(walker.contact))).toBe(30);
 });
