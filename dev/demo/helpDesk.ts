@@ -5,6 +5,7 @@ import {
   listDates,
   toJapanDate,
 } from '@michikusa/core/rules/calendar';
+import type {ServerContext} from '../../server/src/context';
 import {stampSpot} from '../../server/src/modules/events/stampSpot';
 import {adjustPoints} from '../../server/src/modules/helpDesk/adjustPoints';
 import {correctSteps} from '../../server/src/modules/helpDesk/correctSteps';
@@ -15,6 +16,7 @@ import {
   suspendWalker,
 } from '../../server/src/modules/helpDesk/restrictions';
 import {reportName} from '../../server/src/modules/rankings/reportName';
+import {issueSignInCode} from '../../server/src/modules/signIn/codes';
 import {syncSteps} from '../../server/src/modules/steps/syncSteps';
 import {fixClock, getRelativeTime, type DemoContext} from './demoContext';
 import {getStableRandom} from './random';
@@ -187,17 +189,29 @@ async function loadRecoveryCases(
   walkerIds: string[],
 ): Promise<void> {
   const {staffId, approverId} = context;
-  const requests = walkerIds.map((walkerId, index) => ({
-    id: randomUUID(),
-    walkerId,
-    newContact: `recovered${index}@example.com`,
-    identityCheck: '運転免許証で、生まれた年と地区を確認',
-  }));
+
+  async function createRequest(
+    requestContext: ServerContext,
+    requesterId: string,
+    index: number,
+  ): Promise<string> {
+    const id = randomUUID();
+    const newContact = `recovered${index}@example.com`;
+    await requestRecovery(requestContext, requesterId, {
+      id,
+      walkerId: walkerIds[index],
+      newContact,
+      code: await issueSignInCode(requestContext, newContact, 'recovery'),
+      identityCheck: '運転免許証で、生まれた年と地区を確認',
+    });
+    return id;
+  }
+
   const earlierContext = fixClock(context, getRelativeTime(context, -6, 14));
-  await requestRecovery(earlierContext, staffId, requests[0]);
-  await approveRecovery(earlierContext, approverId, requests[0].id);
-  await requestRecovery(context, staffId, requests[1]);
-  await requestRecovery(context, approverId, requests[2]);
+  const earlierId = await createRequest(earlierContext, staffId, 0);
+  await approveRecovery(earlierContext, approverId, earlierId);
+  await createRequest(context, staffId, 1);
+  await createRequest(context, approverId, 2);
 }
 
 export async function loadHelpDeskCases(

@@ -1,3 +1,4 @@
+import {findSignInCode} from '../../dev/server/outbox';
 import {scanForReview} from '../../server/src/modules/helpDesk/review/scanForReview';
 import {
   CORRECTION_REASON,
@@ -105,8 +106,11 @@ test('the requester of a recovery is told that a second member must approve', as
 }) => {
   await openHelpDesk(page, server, `/walkers/${walker.id}/show`);
   await clickButton(page, '復旧を申請');
+  await fillFields(page, {新しい連絡先: 'new@example.com'});
+  await clickButton(page, '確認コードを送る');
+  await expect(page.getByLabel('確認コード')).toBeFocused();
   await submitDialog(page, '申請する', {
-    新しい連絡先: 'new@example.com',
+    確認コード: findSignInCode(server.outbox.messages, 'new@example.com'),
     本人確認の方法: '運転免許証',
   });
   await clickLink(page, '申請を見る');

@@ -1,7 +1,9 @@
 import {staffPrizeRoutes} from '@michikusa/core/contract/staff/draws';
 import {DAY_MS} from '@michikusa/core/rules/calendar';
-import {expect} from 'vitest';
+import {describe, expect} from 'vitest';
 import {eraseExpiredAddresses} from '../../server/src/modules/draws/eraseAddresses';
+import {reassignPrizes} from '../../server/src/modules/draws/reassignPrizes';
+import {countOutcomes} from '../support/concurrency';
 import {
   claimPrize,
   createDrawnReward,
@@ -32,6 +34,10 @@ async function exportCsv(server) {
     {body: {}},
   );
   return response.body;
+}
+
+function releasePrize(server, {id}) {
+  return sendAsAdministrator(server, staffPrizeRoutes.release, {params: {id}});
 }
 
 function listAddresses({db}) {
@@ -170,3 +176,86 @@ test('the address is erased with the account', async ({server, draw}) => {
   await draw.winner.api.account.deleteAccount();
   expect(await listAddresses(server)).toEqual([]);
 });
+
+test('a released address can be changed again', async ({server, draw}) => {
+  await exportCsv(server);
+  await releasePrize(server, draw.claimedPrize);
+  expect(
+    await claimPrize(draw.winner, draw.reward, {address: '南区4-5'}),
+  ).toMatchObject({delivery: {address: '南区4-5'}});
+});
+
+test('a dispatched prize cannot be released', async ({server, draw}) => {
+  await dispatchClaimedPrizes(server);
+  await expect(releasePrize(server, draw.claimedPrize)).rejects.toMatchObject({
+    code: 'prize_not_claimed',
+  });
+});
+
+const DISCLOSING_STEPS = {
+  exported: exportCsv,
+  viewed: (server, {id}) =>
+    sendAsAdministrator(server, staffPrizeRoutes.getAddress, {params: {id}}),
+};
+
+describe.for(Object.keys(DISCLOSING_STEPS))(
+  'an account deleted after its address was %s',
+  disclosure => {
+    async function deleteWinner(server) {
+      const {reward, winner, drawnWalkers} = await createDrawnReward(
+        server,
+        [1, 1],
+      );
+      await claimPrize(winner, reward);
+      const [prize] = await listPrizes(server);
+      await DISCLOSING_STEPS[disclosure](server, prize);
+      await winner.api.account.deleteAccount();
+      await reassignPrizes(server.context);
+      return {prize, alternate: drawnWalkers[1]};
+    }
+
+    test('passes its prize to nobody', async ({server}) => {
+      await deleteWinner(server);
+      expect(await listPrizes(server)).toMatchObject([
+        {status: 'claimed', accountStatus: 'deleted', hasAddress: false},
+      ]);
+    });
+
+    test('is left out of the next export', async ({server}) => {
+      await deleteWinner(server);
+      expect(await exportCsv(server)).toBe(CSV_HEADER);
+    });
+
+    test('can have its prize marked as dispatched', async ({server}) => {
+      await deleteWinner(server);
+      await dispatchClaimedPrizes(server);
+      await reassignPrizes(server.context);
+      expect(await listPrizes(server)).toMatchObject([{status: 'dispatched'}]);
+    });
+
+    test('passes its prize to the alternate once staff release it', async ({
+      server,
+    }) => {
+      const {prize, alternate} = await deleteWinner(server);
+      await releasePrize(server, prize);
+      await reassignPrizes(server.context);
+      expect(await alternate.api.draws.listPrizes()).toMatchObject({
+        prizes: [{status: 'unclaimed'}],
+      });
+    });
+
+    test('has its prize either dispatched or released when the two race', async ({
+      server,
+    }) => {
+      const {prize} = await deleteWinner(server);
+      expect(
+        await countOutcomes([
+          releasePrize(server, prize),
+          sendAsAdministrator(server, staffPrizeRoutes.dispatch, {
+            body: {ids: [prize.id]},
+          }),
+        ]),
+      ).toEqual({ok: 1, prize_not_claimed: 1});
+    });
+  },
+);

@@ -1,12 +1,15 @@
-import {randomUUID} from 'node:crypto';
+import {MAX_SIGN_IN_CODE_ATTEMPTS} from '@michikusa/core/contract/signIn';
 import {RECOVERY_LIFETIME_HOURS} from '@michikusa/core/contract/staff/recoveries';
 import {HOUR_MS} from '@michikusa/core/rules/calendar';
 import {expect, vi} from 'vitest';
+import {findSignInCode} from '../../dev/server/outbox';
 import {retryRecoveryNotices} from '../../server/src/modules/helpDesk/recovery/notices';
 import {countOutcomes, startRequests} from '../support/concurrency';
 import {createHelpDesk, NEW_CONTACT} from '../support/helpDeskRecords';
 import {test} from '../support/helpDeskTest';
 import {startTestServer} from '../support/serverTest';
+
+const INVALID_CODE_ERROR = {code: 'invalid_sign_in_code'};
 
 function listNotices(server) {
   return server.outbox.messages.filter(message =>
@@ -104,13 +107,12 @@ test('a notice that fails is sent by the retry job', async ({
   secondDesk,
   walker,
 }) => {
+  const recovery = await desk.requestRecovery(walker);
   server.context.logger.level = 'silent';
   vi.spyOn(server.outbox, 'sendMail').mockRejectedValueOnce(
     new Error('Connection refused'),
   );
-  await secondDesk.recoveries.approveRecovery(
-    await desk.requestRecovery(walker),
-  );
+  await secondDesk.recoveries.approveRecovery(recovery);
   expect(await listRecoveries(desk)).toMatchObject([
     {status: 'approved', isOldContactNotified: false},
   ]);
@@ -177,9 +179,76 @@ test('an account registered after the request blocks the approval', async ({
 });
 
 test('a repeated request is stored once', async ({desk, walker}) => {
-  const id = randomUUID();
-  await Promise.all(startRequests(3, () => desk.requestRecovery(walker, {id})));
-  expect(await listRecoveries(desk)).toMatchObject([{id, status: 'pending'}]);
+  const body = await desk.prepareRecovery(walker);
+  await Promise.all(
+    startRequests(3, () => desk.recoveries.requestRecovery({body})),
+  );
+  expect(await listRecoveries(desk)).toMatchObject([
+    {id: body.id, status: 'pending'},
+  ]);
+});
+
+test('a contact that did not receive the code is refused', async ({
+  desk,
+  walker,
+}) => {
+  const body = await desk.prepareRecovery(walker);
+  await expect(
+    desk.recoveries.requestRecovery({
+      body: {...body, newContact: 'mistyped@example.com'},
+    }),
+  ).rejects.toMatchObject(INVALID_CODE_ERROR);
+  expect(await listRecoveries(desk)).toEqual([]);
+});
+
+test('wrong codes use up the attempts of the right one', async ({
+  desk,
+  walker,
+}) => {
+  const body = await desk.prepareRecovery(walker);
+  const code = body.code === '000000' ? '111111' : '000000';
+  expect(
+    await countOutcomes(
+      startRequests(MAX_SIGN_IN_CODE_ATTEMPTS, () =>
+        desk.recoveries.requestRecovery({body: {...body, code}}),
+      ),
+    ),
+  ).toEqual({invalid_sign_in_code: MAX_SIGN_IN_CODE_ATTEMPTS});
+  await expect(desk.recoveries.requestRecovery({body})).rejects.toMatchObject(
+    INVALID_CODE_ERROR,
+  );
+});
+
+test('the code that staff see does not sign in', async ({
+  server,
+  desk,
+  walker,
+}) => {
+  const {code} = await desk.prepareRecovery(walker);
+  await expect(
+    server.anonymous.api.signIn.createSession({
+      body: {contact: NEW_CONTACT, code},
+    }),
+  ).rejects.toMatchObject(INVALID_CODE_ERROR);
+});
+
+test('a sign-in code does not prove the new contact', async ({
+  server,
+  desk,
+  walker,
+}) => {
+  const body = await desk.prepareRecovery(walker);
+  await server.anonymous.api.signIn.requestCode({body: {contact: NEW_CONTACT}});
+  const code = findSignInCode(server.outbox.messages, NEW_CONTACT);
+  await expect(
+    desk.recoveries.requestRecovery({body: {...body, code}}),
+  ).rejects.toMatchObject(INVALID_CODE_ERROR);
+});
+
+test('codes to one contact are rate-limited', async ({desk, walker}) => {
+  expect(
+    await countOutcomes(startRequests(6, () => desk.prepareRecovery(walker))),
+  ).toEqual({ok: 5, rate_limited: 1});
 });
 
 const CLOSING_STEPS = {

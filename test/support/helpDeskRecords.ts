@@ -6,6 +6,8 @@ import {
   reviewRoutes,
 } from '@michikusa/core/contract/staff/moderation';
 import {recoveryRoutes} from '@michikusa/core/contract/staff/recoveries';
+import {findSignInCode} from '../../dev/server/outbox';
+import {normalizeContact} from '../../server/src/messaging/contact';
 import {TEST_TODAY} from '../fakes/manualClock';
 
 export const CORRECTION_REASON = '歩数計の誤作動のため';
@@ -16,6 +18,26 @@ export async function createHelpDesk(server) {
   const staff = await server.createStaff('helpDesk');
   const walkers = createRouteClient(helpDeskRoutes, staff.sendRequest);
   const recoveries = createRouteClient(recoveryRoutes, staff.sendRequest);
+
+  /** Sends a code to the new contact, and returns a request body that holds it. */
+  async function prepareRecovery(
+    walker,
+    {newContact = NEW_CONTACT, ...overrides} = {},
+  ) {
+    const target = {walkerId: walker.id, newContact};
+    await recoveries.sendCode({body: target});
+    return {
+      ...target,
+      id: randomUUID(),
+      code: findSignInCode(
+        server.outbox.messages,
+        normalizeContact(newContact),
+      ),
+      identityCheck: '運転免許証',
+      ...overrides,
+    };
+  }
+
   return {
     ...staff,
     walkers,
@@ -43,15 +65,10 @@ export async function createHelpDesk(server) {
           ...overrides,
         },
       }),
+    prepareRecovery,
     /** Returns the request that approves or cancels the recovery. */
     async requestRecovery(walker, overrides = {}) {
-      const body = {
-        id: randomUUID(),
-        walkerId: walker.id,
-        newContact: NEW_CONTACT,
-        identityCheck: '運転免許証',
-        ...overrides,
-      };
+      const body = await prepareRecovery(walker, overrides);
       await recoveries.requestRecovery({body});
       return {params: {id: body.id}};
     },

@@ -68,7 +68,7 @@ export function SignInForm({email, onSubmit}: SignInFormProps) {
     <Stack gap={2}>
       <Alert severity="info">
         {translate('signIn.codeDescription', {
-          email: credentials.email,
+          contact: credentials.email,
           minutes: SIGN_IN_CODE_LIFETIME_MINUTES,
         })}
       </Alert>

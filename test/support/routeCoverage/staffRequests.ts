@@ -99,14 +99,10 @@ async function buildHelpDeskRequests({
     'POST /v1/staff/review-flags/:id/review': buildRecordRequest(flag, {
       date: flag.date,
     }),
-    'POST /v1/staff/recoveries': {
-      body: {
-        id: randomUUID(),
-        walkerId: friend.id,
-        newContact: 'moved@example.com',
-        identityCheck: '保険証',
-      },
+    'POST /v1/staff/recoveries/codes': {
+      body: {walkerId: friend.id, newContact: 'moved@example.com'},
     },
+    'POST /v1/staff/recoveries': {body: await helpDesk.prepareRecovery(friend)},
     'POST /v1/staff/recoveries/:id/approval':
       buildRecordRequest(pendingRecovery),
     'POST /v1/staff/recoveries/:id/cancellation':
@@ -125,6 +121,7 @@ function buildDrawRequests({content: {claimedReward, closedReward}, prize}) {
     'GET /v1/staff/prizes/:id/address': buildRecordRequest(prize),
     'POST /v1/staff/prizes/export': {body: {}},
     'POST /v1/staff/prizes/dispatch': {body: {ids: [prize.id]}},
+    'POST /v1/staff/prizes/:id/release': buildRecordRequest(prize),
   };
 }
 

@@ -4,7 +4,7 @@ import type {
   StaffPrize,
 } from '@michikusa/core/contract/staff/draws';
 import {MAX_PAGE_SIZE} from '@michikusa/core/contract/staff/lists';
-import {Button, Stack, Typography} from '@mui/material';
+import {Stack, Typography} from '@mui/material';
 import {useState} from 'react';
 import {DataTable, useGetList, useTranslate} from 'react-admin';
 import {StatusChip} from '../../components/StatusChip';
@@ -14,6 +14,7 @@ import {ListPage} from '../../lists/ListPage';
 import {SearchFilter} from '../../lists/SearchFilter';
 import {AddressDialog} from './AddressDialog';
 import {DispatchListButton} from './DispatchListButton';
+import {PrizeActions} from './PrizeActions';
 import {
   DispatchSelectedButton,
   PrizeCheckbox,
@@ -56,6 +57,9 @@ function getProgressNote(prize: StaffPrize): string {
     case 'unclaimed':
       return prize.isNotified ? 'notified' : 'notNotified';
     case 'claimed':
+      if (prize.accountStatus === 'deleted') {
+        return 'deletedAfterDisclosure';
+      }
       return prize.isAddressLocked ? 'exported' : 'notExported';
     case 'dispatched':
       return prize.hasAddress ? 'dispatched' : 'addressErased';
@@ -84,19 +88,7 @@ function PrizeProgress({prize}: {prize: StaffPrize}) {
 }
 
 export function PrizeListPage() {
-  const translate = useTranslate();
   const [openPrize, setOpenPrize] = useState<StaffPrize | null>(null);
-  const renderAddressButton = (prize: StaffPrize) =>
-    prize.hasAddress && (
-      <Button
-        size="small"
-        variant="outlined"
-        sx={{whiteSpace: 'nowrap'}}
-        onClick={() => setOpenPrize(prize)}
-      >
-        {translate('prizes.showAddress')}
-      </Button>
-    );
   return (
     <>
       <ListPage
@@ -126,7 +118,12 @@ export function PrizeListPage() {
         />
         <DataTable.Col<StaffPrize>
           label="prizes.delivery"
-          render={renderAddressButton}
+          render={prize => (
+            <PrizeActions
+              prize={prize}
+              onShowAddress={() => setOpenPrize(prize)}
+            />
+          )}
         />
       </ListPage>
       {openPrize && (

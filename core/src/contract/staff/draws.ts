@@ -170,4 +170,13 @@ export const staffPrizeRoutes = defineRoutes({
     body: dispatchSchema,
     response: emptyResponseSchema,
   },
+  release: {
+    method: 'POST',
+    path: '/v1/staff/prizes/:id/release',
+    summary:
+      "Record that a claimed prize was not sent. This unlocks its address, or passes a deleted account's prize on",
+    access: HELP_DESK_ROLES,
+    params: idParamsSchema,
+    response: emptyResponseSchema,
+  },
 });

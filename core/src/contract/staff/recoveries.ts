@@ -6,6 +6,7 @@ import {
   idSchema,
 } from '../fields';
 import {defineRoutes} from '../route';
+import {signInCodeSchema} from '../signIn';
 import {reasonSchema} from './helpDesk';
 import {createListQuerySchema, createPageSchema} from './lists';
 import {HELP_DESK_ROLES} from './roles';
@@ -13,10 +14,16 @@ import {HELP_DESK_ROLES} from './roles';
 export const RECOVERY_LIFETIME_HOURS = 24;
 export const RECOVERY_NOTICE_RETRY_DAYS = 3;
 
-export const recoveryRequestSchema = z.object({
-  id: idSchema,
+const recoveryCodeRequestSchema = z.object({
   walkerId: idSchema,
   newContact: createLineSchema(254),
+});
+export type RecoveryCodeRequest = z.infer<typeof recoveryCodeRequestSchema>;
+
+export const recoveryRequestSchema = recoveryCodeRequestSchema.extend({
+  id: idSchema,
+  /** The code that `sendCode` delivered to `newContact`. */
+  code: signInCodeSchema,
   /** How the walker's identity was checked, for the approver to read. */
   identityCheck: reasonSchema,
 });
@@ -51,6 +58,15 @@ export const recoveryRoutes = defineRoutes({
     access: HELP_DESK_ROLES,
     query: recoveryQuerySchema,
     response: createPageSchema(recoverySchema),
+  },
+  sendCode: {
+    method: 'POST',
+    path: '/v1/staff/recoveries/codes',
+    summary:
+      "Send a code to a walker's new contact, to prove that it is theirs",
+    access: HELP_DESK_ROLES,
+    body: recoveryCodeRequestSchema,
+    response: emptyResponseSchema,
   },
   requestRecovery: {
     method: 'POST',

@@ -12,6 +12,7 @@ import draws from './011_draws';
 import settlement from './012_settlement';
 import reconciliation from './013_reconciliation';
 import jobHeartbeats from './014_job_heartbeats';
+import prizeDisclosure from './015_prize_disclosure';
 
 /** SQL scripts, applied in name order. A released script is never edited; add another. */
 export const MIGRATION_SCRIPTS: Record<string, string> = {
@@ -29,4 +30,5 @@ export const MIGRATION_SCRIPTS: Record<string, string> = {
   '012_settlement': settlement,
   '013_reconciliation': reconciliation,
   '014_job_heartbeats': jobHeartbeats,
+  '015_prize_disclosure': prizeDisclosure,
 };

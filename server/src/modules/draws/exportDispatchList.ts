@@ -29,13 +29,14 @@ export function exportDispatchList(
       now,
     )
       .where('suspendedAt', 'is', null)
+      .where('address', 'is not', null)
       .orderBy('prizes.id')
       .forNoKeyUpdate('prizes')
       .execute();
     const ids = prizes.map(prize => prize.id);
     await trx
       .updateTable('prizes')
-      .set({isAddressLocked: true})
+      .set({isAddressLocked: true, isAddressDisclosed: true})
       .where(eb => eb('id', '=', eb.fn.any(eb.val(ids))))
       .execute();
     await auditPrizes(trx, {staffId, action: 'prizes.export'}, ids, now);

@@ -25,11 +25,12 @@ export function selectPrizes(db: Database) {
 /**
  * An expression over `prizes` and `entrant`. A missed deadline or a deleted account forfeits
  * a prize at once, before the job stores that status and offers the prize to an alternate.
+ * Once staff have the address the prize may be in the post, so it waits for them instead.
  */
 export function buildPrizeStatusSql(now: Date) {
   return sql<Prize['status']>`case
     when prizes.status = 'unclaimed' and last_claim_date < ${toJapanDate(now)} then 'forfeited'
-    when prizes.status <> 'dispatched' and entrant.walker_id is null then 'forfeited'
+    when prizes.status <> 'dispatched' and entrant.walker_id is null and not is_address_disclosed then 'forfeited'
     else prizes.status
   end`;
 }

@@ -4,14 +4,13 @@ import {
 } from '@michikusa/core/contract/staff/draws';
 import type {FastifyInstance} from 'fastify';
 import type {ServerContext} from '../../context';
-import {requireFound} from '../../http/requireFound';
 import {addRoute} from '../../http/router';
 import {sendCsv} from '../../http/sendCsv';
-import {auditPrizes} from './auditPrizes';
 import {cancelReward} from './cancelReward';
+import {discloseAddress} from './discloseAddress';
 import {dispatchPrizes} from './dispatchPrizes';
 import {exportDispatchList} from './exportDispatchList';
-import {findDelivery} from './prizeQueries';
+import {releasePrize} from './releasePrize';
 import {runDraw} from './runDraw';
 import {getDrawDetail, listDraws, listEntrants} from './staffDrawQueries';
 import {listPrizes} from './staffPrizeQueries';
@@ -43,24 +42,18 @@ export function registerStaffDrawRoutes(
   addRoute(app, staffPrizeRoutes.list, ({query}) =>
     listPrizes(db, query, clock.now()),
   );
-  addRoute(app, staffPrizeRoutes.getAddress, async ({staff, params: {id}}) => {
-    const delivery = requireFound(
-      await findDelivery(db, id),
-      `Address of prize ${id}`,
-    );
-    await auditPrizes(
-      db,
-      {staffId: staff.id, action: 'prizes.viewAddress'},
-      [id],
-      clock.now(),
-    );
-    return delivery;
-  });
+  addRoute(app, staffPrizeRoutes.getAddress, ({staff, params}) =>
+    discloseAddress(context, staff.id, params.id),
+  );
   addRoute(app, staffPrizeRoutes.exportCsv, async ({staff, body, reply}) =>
     sendCsv(reply, await exportDispatchList(context, staff.id, body)),
   );
   addRoute(app, staffPrizeRoutes.dispatch, async ({staff, body}) => {
     await dispatchPrizes(context, staff.id, body);
+    return {};
+  });
+  addRoute(app, staffPrizeRoutes.release, async ({staff, params}) => {
+    await releasePrize(context, staff.id, params.id);
     return {};
   });
 }

@@ -6,10 +6,11 @@ import {
 } from '@michikusa/core/contract/signIn';
 import {addMilliseconds, MINUTE_MS} from '@michikusa/core/rules/calendar';
 import type {ServerContext} from '../../context';
+import type {DatabaseTransaction} from '../../db/database';
 import {DIGIT_ALPHABET, generateCode, hashSecret} from '../../security/secrets';
 
 /** A code is valid only for the purpose that its message names. */
-type CodePurpose = 'signIn' | 'accountDeletion';
+type CodePurpose = 'signIn' | 'accountDeletion' | 'recovery';
 
 function hashCode(
   context: ServerContext,
@@ -45,37 +46,53 @@ export async function issueSignInCode(
   return code;
 }
 
-/** Spends one attempt, and the code itself if it matches. */
+export function createInvalidCodeError(): ApiError {
+  return new ApiError(
+    'invalid_sign_in_code',
+    'code is wrong, expired, used or out of attempts',
+  );
+}
+
+/**
+ * Spends one attempt, and the code itself if it matches. Returns whether it did.
+ * `trx` must commit on a mismatch too, so that the attempt is counted.
+ */
+export async function spendCodeAttempt(
+  trx: DatabaseTransaction,
+  context: ServerContext,
+  contact: string,
+  code: string,
+  purpose: CodePurpose,
+): Promise<boolean> {
+  const contactHash = hashSecret(context.settings, contact);
+  const stored = await trx
+    .updateTable('signInCodes')
+    .set(eb => ({attemptCount: eb('attemptCount', '+', 1)}))
+    .where('contactHash', '=', contactHash)
+    .where('attemptCount', '<', MAX_SIGN_IN_CODE_ATTEMPTS)
+    .where('expiresAt', '>', context.clock.now())
+    .returning('codeHash')
+    .executeTakeFirst();
+  if (!stored?.codeHash.equals(hashCode(context, contact, code, purpose))) {
+    return false;
+  }
+  await trx
+    .deleteFrom('signInCodes')
+    .where('contactHash', '=', contactHash)
+    .execute();
+  return true;
+}
+
 export async function consumeSignInCode(
   context: ServerContext,
   contact: string,
   code: string,
   purpose: CodePurpose = 'signIn',
 ): Promise<void> {
-  const contactHash = hashSecret(context.settings, contact);
-  // The transaction commits on a mismatch too, so that the attempt is counted.
-  const isMatch = await context.db.transaction().execute(async trx => {
-    const stored = await trx
-      .updateTable('signInCodes')
-      .set(eb => ({attemptCount: eb('attemptCount', '+', 1)}))
-      .where('contactHash', '=', contactHash)
-      .where('attemptCount', '<', MAX_SIGN_IN_CODE_ATTEMPTS)
-      .where('expiresAt', '>', context.clock.now())
-      .returning('codeHash')
-      .executeTakeFirst();
-    if (!stored?.codeHash.equals(hashCode(context, contact, code, purpose))) {
-      return false;
-    }
-    await trx
-      .deleteFrom('signInCodes')
-      .where('contactHash', '=', contactHash)
-      .execute();
-    return true;
-  });
+  const isMatch = await context.db
+    .transaction()
+    .execute(trx => spendCodeAttempt(trx, context, contact, code, purpose));
   if (!isMatch) {
-    throw new ApiError(
-      'invalid_sign_in_code',
-      'code is wrong, expired, used or out of attempts',
-    );
+    throw createInvalidCodeError();
   }
 }

@@ -2,12 +2,15 @@ import {
   RECOVERY_LIFETIME_HOURS,
   recoveryRequestSchema,
 } from '@michikusa/core/contract/staff/recoveries';
+import {useRef} from 'react';
 import {TextInput, useTranslate} from 'react-admin';
 import {FormButton} from '../../../forms/actionButtons';
 import {recoveryApi} from '../helpDeskApi';
+import {SendCodeButton} from './SendCodeButton';
 
 export function RequestRecoveryButton({walkerId}: {walkerId: string}) {
   const translate = useTranslate();
+  const codeInputRef = useRef<HTMLInputElement>(null);
   return (
     <FormButton
       title="helpDesk.recovery.request"
@@ -25,6 +28,16 @@ export function RequestRecoveryButton({walkerId}: {walkerId: string}) {
         helperText="helpDesk.recovery.newContactHint"
         autoComplete="off"
         autoFocus
+        isRequired
+      />
+      <SendCodeButton onSent={() => codeInputRef.current?.focus()} />
+      <TextInput
+        source="code"
+        label="signIn.code"
+        helperText="helpDesk.recovery.codeHint"
+        autoComplete="off"
+        inputRef={codeInputRef}
+        slotProps={{htmlInput: {inputMode: 'numeric'}}}
         isRequired
       />
       <TextInput

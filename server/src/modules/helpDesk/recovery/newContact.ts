@@ -9,7 +9,7 @@ export function createContactInUseError(): ApiError {
 }
 
 /** An account without a profile holds nothing, so it does not count as using the contact. */
-export async function assertContactAvailable(
+async function assertContactAvailable(
   trx: DatabaseTransaction,
   newContact: string,
 ): Promise<void> {
@@ -33,6 +33,20 @@ export async function assertContactAvailable(
   if (owner) {
     throw createContactInUseError();
   }
+}
+
+export async function assertContactUsable(
+  trx: DatabaseTransaction,
+  oldContact: string,
+  newContact: string,
+): Promise<void> {
+  if (newContact === oldContact) {
+    throw new ApiError(
+      'recovery_contact_unchanged',
+      "newContact is the account's current contact",
+    );
+  }
+  await assertContactAvailable(trx, newContact);
 }
 
 /** Deletes the empty account that a walker creates by trying `newContact` before the approval. */

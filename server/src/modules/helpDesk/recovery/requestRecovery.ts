@@ -1,4 +1,3 @@
-import {ApiError} from '@michikusa/core/contract/errors';
 import {
   RECOVERY_LIFETIME_HOURS,
   type RecoveryRequest,
@@ -10,26 +9,21 @@ import {
   createIdReusedError,
 } from '../../../http/idempotency';
 import {lockWalker} from '../../../ledger/postings';
-import {isMailAddress, normalizeContact} from '../../../messaging/contact';
+import {normalizeContact} from '../../../messaging/contact';
 import {recordAuditEvent} from '../../auditLog/recordAuditEvent';
-import {assertContactAvailable} from './newContact';
+import {createInvalidCodeError, spendCodeAttempt} from '../../signIn/codes';
+import {assertContactUsable} from './newContact';
 
 export async function requestRecovery(
-  {db, clock, smsSender}: ServerContext,
+  context: ServerContext,
   staffId: string,
-  typedRequest: RecoveryRequest,
+  {code, ...typedRequest}: RecoveryRequest,
 ): Promise<void> {
   const newContact = normalizeContact(typedRequest.newContact);
-  if (!isMailAddress(newContact) && !smsSender) {
-    throw new ApiError(
-      'sms_not_offered',
-      'newContact is a phone number, but no SMS gateway is configured',
-    );
-  }
   const request = {...typedRequest, newContact};
   const {id, walkerId} = request;
 
-  await db.transaction().execute(async trx => {
+  const isVerified = await context.db.transaction().execute(async trx => {
     const {contact: oldContact} = await lockWalker(trx, walkerId);
     const stored = await trx
       .selectFrom('accountRecoveries')
@@ -38,17 +32,14 @@ export async function requestRecovery(
       .executeTakeFirst();
     if (stored) {
       assertSameRequest(request, stored);
-      return;
+      return true;
     }
-    if (newContact === oldContact) {
-      throw new ApiError(
-        'recovery_contact_unchanged',
-        "newContact is the account's current contact",
-      );
+    await assertContactUsable(trx, oldContact, newContact);
+    if (!(await spendCodeAttempt(trx, context, newContact, code, 'recovery'))) {
+      return false;
     }
-    await assertContactAvailable(trx, newContact);
 
-    const now = clock.now();
+    const now = context.clock.now();
     await trx
       .updateTable('accountRecoveries')
       .set({outcome: 'cancelled', decidedBy: staffId, decidedAt: now})
@@ -72,5 +63,9 @@ export async function requestRecovery(
       {staffId, walkerId, action: 'recoveries.request'},
       now,
     );
+    return true;
   });
+  if (!isVerified) {
+    throw createInvalidCodeError();
+  }
 }

@@ -6,6 +6,7 @@ import {readWithAudit} from '../walkerAudit';
 import {approveRecovery, cancelRecovery} from './decideRecovery';
 import {listRecoveries} from './listRecoveries';
 import {requestRecovery} from './requestRecovery';
+import {sendRecoveryCode} from './sendRecoveryCode';
 
 export function registerRecoveryRoutes(
   app: FastifyInstance,
@@ -16,6 +17,11 @@ export function registerRecoveryRoutes(
       listRecoveries(context.db, query, context.clock.now()),
     ),
   );
+
+  addRoute(app, recoveryRoutes.sendCode, async ({staff, body, request}) => {
+    await sendRecoveryCode(context, request, staff.id, body);
+    return {};
+  });
 
   addRoute(app, recoveryRoutes.requestRecovery, async ({staff, body}) => {
     await requestRecovery(context, staff.id, body);
