@@ -18,35 +18,6 @@ export const drawRecordSchema = z.object({
 });
 export type DrawRecord = z.infer<typeof drawRecordSchema>;
 
-interface DrawTerms {
-  id: string;
-  title: string;
-  drawAt: Date;
-  winnerCount: number;
-  seed: string;
-}
-
-export async function buildDrawRecord(
-  {id, title, drawAt, winnerCount, seed}: DrawTerms,
-  ticketCounts: number[],
-  drawnAt: Date,
-): Promise<DrawRecord> {
-  const order = await computeDrawOrder(seed, ticketCounts);
-  return {
-    method: DRAW_METHOD,
-    rewardId: id,
-    title,
-    drawAt: drawAt.toISOString(),
-    drawnAt: drawnAt.toISOString(),
-    winnerCount,
-    seedHash: hashDrawSeed(seed),
-    seed,
-    entriesHash: hashEntries(ticketCounts),
-    entries: ticketCounts.map((tickets, index) => [index + 1, tickets]),
-    order,
-  };
-}
-
 /** Describes the first part of `record` that recomputation contradicts, or returns null. */
 export async function findRecordMismatch(
   record: DrawRecord,

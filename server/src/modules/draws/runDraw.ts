@@ -1,12 +1,11 @@
-import {promisify} from 'node:util';
-import {gzip} from 'node:zlib';
 import {ApiError} from '@michikusa/core/contract/errors';
 import {sql} from 'kysely';
 import type {ServerContext} from '../../context';
 import type {DatabaseTransaction} from '../../db/database';
 import {recordAuditEvent} from '../auditLog/recordAuditEvent';
 import {getRewardStatus} from '../rewards/status';
-import {buildDrawRecord, type DrawRecord} from './drawRecord';
+import {compressDrawRecord, type DrawOutcome} from './compressDrawRecord';
+import {computeDrawOrder, hashEntries} from './drawOrder';
 import {isEntrantEligible, selectEntrants} from './entrants';
 import {finalizeReward, type RewardRow} from './finalizeReward';
 import {offerPrizes} from './offerPrizes';
@@ -31,27 +30,27 @@ async function listEligibleTicketCounts(
 
 async function saveRecord(
   trx: DatabaseTransaction,
-  record: DrawRecord,
+  outcome: DrawOutcome,
 ): Promise<void> {
-  const {rewardId, entries, entriesHash, order} = record;
+  const {reward, ticketCounts, entriesHash, order} = outcome;
   await trx
     .insertInto('draws')
     .values({
-      rewardId,
+      rewardId: reward.id,
       entriesHash,
       entrantCount: order.length,
-      excludedCount: entries.length - order.length,
-      ticketCount: entries.reduce((sum, [, tickets]) => sum + tickets, 0),
-      recordGzip: await promisify(gzip)(JSON.stringify(record)),
+      excludedCount: ticketCounts.length - order.length,
+      ticketCount: ticketCounts.reduce((sum, tickets) => sum + tickets, 0),
+      recordGzip: await compressDrawRecord(outcome),
     })
     .execute();
 }
 
 async function saveEntrantResults(
   trx: DatabaseTransaction,
-  {rewardId, entries, order, winnerCount}: DrawRecord,
+  {reward: {id: rewardId, winnerCount}, ticketCounts, order}: DrawOutcome,
 ): Promise<void> {
-  const positions = new Int32Array(entries.length);
+  const positions = new Int32Array(ticketCounts.length);
   order.forEach((entryNumber, index) => {
     positions[entryNumber - 1] = index + 1;
   });
@@ -85,15 +84,12 @@ export function runDraw(
         );
       }
       const ticketCounts = await listEligibleTicketCounts(trx, reward);
-      const record = await buildDrawRecord(reward, ticketCounts, now);
-      await saveRecord(trx, record);
-      await saveEntrantResults(trx, record);
-      await offerPrizes(
-        trx,
-        rewardId,
-        record.order.slice(0, reward.winnerCount),
-        now,
-      );
+      const order = await computeDrawOrder(reward.seed, ticketCounts);
+      const entriesHash = hashEntries(ticketCounts);
+      const outcome = {reward, ticketCounts, entriesHash, order, drawnAt: now};
+      await saveRecord(trx, outcome);
+      await saveEntrantResults(trx, outcome);
+      await offerPrizes(trx, rewardId, order.slice(0, reward.winnerCount), now);
       await recordAuditEvent(
         trx,
         {
@@ -101,10 +97,7 @@ export function runDraw(
           action: 'draws.run',
           targetId: rewardId,
           targetLabel: reward.title,
-          details: {
-            entrantCount: record.order.length,
-            entriesHash: record.entriesHash,
-          },
+          details: {entrantCount: order.length, entriesHash},
         },
         now,
       );
