@@ -1,39 +1,20 @@
-import {fileURLToPath} from 'node:url';
-import {systemClock} from '@michikusa/core/clock';
 import type {FastifyInstance} from 'fastify';
-import {destination, pino, stdTimeFunctions, type Logger} from 'pino';
+import type {Logger} from 'pino';
 import {collectDefaultMetrics, Registry} from 'prom-client';
-import {createSmsGateway} from './adapters/smsGateway';
-import {createSmtpMailer} from './adapters/smtpMailer';
+import {createAdapters} from './adapters/createAdapters';
+import {createStaffProcess} from './adapters/staffProcess';
+import {createLogger} from './process/createLogger';
+import {resolveBuildPath} from './process/resolveBuildPath';
+import {waitForStopSignal} from './process/waitForStopSignal';
 import {readSettings} from './settings';
 import {buildServer} from './src/buildServer';
-import type {ServerContext} from './src/context';
 import {prepareDatabase} from './src/db/migrate';
 import {openWorkloadDatabases} from './src/db/workloads';
 import {buildMetricsServer} from './src/http/metrics';
-import {superviseJobRunner} from './src/jobs/supervisor';
 import {runCommand, SetupError} from './src/setupError';
+import {superviseService} from './src/superviseService';
 
 const SHUTDOWN_TIMEOUT_MS = 120_000;
-const LOG_BUFFER_BYTES = 4096;
-const LOG_FLUSH_INTERVAL_MS = 250;
-
-/** `name` is one of the outputs that scripts/buildServer.ts puts beside main.js. */
-function resolveBuildPath(name: string): string {
-  return fileURLToPath(new URL(name, import.meta.url));
-}
-
-/** Buffered, so that a request's log line costs no system call. pino flushes at exit. */
-function createLogger(level: string): Logger {
-  return pino(
-    {level, timestamp: stdTimeFunctions.isoTime},
-    destination({
-      sync: false,
-      minLength: LOG_BUFFER_BYTES,
-      periodicFlush: LOG_FLUSH_INTERVAL_MS,
-    }),
-  );
-}
 
 function startListening(
   app: FastifyInstance,
@@ -43,12 +24,6 @@ function startListening(
     throw new SetupError(
       `Cannot listen on ${address.host}:${address.port} (${error.message}).`,
     );
-  });
-}
-
-function waitForStopSignal(): Promise<void> {
-  return new Promise(resolve => {
-    process.on('SIGINT', resolve).on('SIGTERM', resolve);
   });
 }
 
@@ -64,27 +39,24 @@ runCommand(async () => {
   const logger = createLogger(settings.logLevel);
   await prepareDatabase(settings.databaseUrl, logger);
 
-  const databases = openWorkloadDatabases(
+  const {walkers} = openWorkloadDatabases(
     settings.databaseUrl,
     logger,
     settings.databasePoolSize,
   );
+  const staffProcess = createStaffProcess(resolveBuildPath('staffMain.js'));
   const metricsRegistry = new Registry();
-  const context: ServerContext = {
-    ...databases.walkers,
-    staffDatabase: databases.staff,
-    clock: systemClock,
-    mailer: createSmtpMailer(settings.smtp),
-    smsSender: settings.smsGateway && createSmsGateway(settings.smsGateway),
+  const app = await buildServer({
+    ...walkers,
+    ...createAdapters(settings),
+    staffProcess,
     logger,
     metricsRegistry: settings.metricsAddress ? metricsRegistry : undefined,
     settings: {
       ...settings.server,
       backofficeDirectory: resolveBuildPath('backoffice'),
-      importParserPath: resolveBuildPath('importParser.js'),
     },
-  };
-  const app = await buildServer(context);
+  });
   const metricsServer = buildMetricsServer(metricsRegistry);
 
   const stopSignal = waitForStopSignal();
@@ -96,14 +68,16 @@ runCommand(async () => {
   }
   // Listening comes first: exiting over a port in use must not leave a job locked.
   await startListening(app, settings.address);
-  const jobsStopped = superviseJobRunner(
-    {...context, ...databases.jobs},
+  const staffProcessStopped = superviseService({
+    name: 'Staff process',
+    startService: staffProcess.startProcess,
     stopSignal,
-  );
+    logger,
+  });
 
   await stopSignal;
   logger.info('Shutting down');
   startShutdownTimer(logger);
-  await Promise.all([app.close(), metricsServer.close(), jobsStopped]);
-  await Promise.all(Object.values(databases).map(({pool}) => pool.end()));
+  await Promise.all([app.close(), metricsServer.close(), staffProcessStopped]);
+  await walkers.pool.end();
 });

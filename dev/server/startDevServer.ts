@@ -1,5 +1,5 @@
 import {buildServer} from '../../server/src/buildServer';
-import {startJobRunner} from '../../server/src/jobs/runner';
+import {superviseJobRunner} from '../../server/src/jobs/runner';
 import {SetupError} from '../../server/src/setupError';
 import {buildBackoffice} from '../backoffice/buildBackoffice';
 import {
@@ -22,7 +22,8 @@ export async function startDevServer(): Promise<void> {
         `The server cannot listen (${error.message}). Set PORT to a free port.`,
       );
     });
-  await startJobRunner(context);
+  // The dev server has no orderly shutdown, so its stop signal never resolves.
+  void superviseJobRunner(context, new Promise(() => undefined));
   console.log(`API          ${SERVER_URL}/v1/openapi.json`);
 }
 

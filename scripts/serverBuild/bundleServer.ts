@@ -3,6 +3,7 @@ import {RUNTIME_DEPENDENCIES} from './runtimeDependencies';
 
 const ENTRY_POINTS = {
   main: 'server/main.ts',
+  staffMain: 'server/staffMain.ts',
   cli: 'server/cli.ts',
   importParser: 'server/src/modules/imports/parser/importParser.ts',
 };

@@ -13,8 +13,8 @@ import {registerFloodLimit} from './http/floodLimit';
 import {registerLoadShedding} from './http/loadShedding';
 import {registerMetrics} from './http/metrics';
 import {RequestLogController} from './http/requestLog';
-import {getRegistrarContext} from './http/registrarContext';
 import {registerSecurityHeaders} from './http/securityHeaders';
+import {registerStaffForwarding} from './http/staffForwarding';
 import {ROUTE_REGISTRARS} from './modules';
 import {STAFF_SESSION_COOKIE} from './modules/staff/sessions';
 
@@ -72,8 +72,9 @@ export async function buildServer(
 
   registerAccessControl(app, context);
   await registerFloodLimit(app, context.settings);
+  await registerStaffForwarding(app, context);
   for (const registerRoutes of ROUTE_REGISTRARS) {
-    await registerRoutes(app, getRegistrarContext(registerRoutes, context));
+    await registerRoutes(app, context);
   }
   return app;
 }

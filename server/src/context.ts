@@ -5,6 +5,7 @@ import type {Registry} from 'prom-client';
 import type {Database} from './db/database';
 import type {Mailer} from './ports/mailer';
 import type {SmsSender} from './ports/smsSender';
+import type {StaffProcess} from './ports/staffProcess';
 
 export interface LoadLimits {
   maxEventLoopDelayMs: number;
@@ -41,8 +42,8 @@ export interface ServerContext {
   db: Database;
   /** The pool beneath `db`, for the prepared statements of hot paths. */
   pool: pg.Pool;
-  /** Separate connections for slow staff routes, so that they cannot use up `pool`. */
-  staffDatabase?: {db: Database; pool: pg.Pool};
+  /** Without it, this process serves the staff routes itself. */
+  staffProcess?: StaffProcess;
   clock: Clock;
   mailer: Mailer;
   /** Null where the city has no SMS gateway. */

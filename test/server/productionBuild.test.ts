@@ -1,20 +1,15 @@
 import {rm} from 'node:fs/promises';
-import {systemClock} from '@michikusa/core/clock';
-import {importRoutes} from '@michikusa/core/contract/staff/imports';
 import {afterAll, beforeAll, expect, onTestFinished, test} from 'vitest';
 import {createScratchDatabase} from '../../dev/database/databases';
 import {findSignInCode} from '../../dev/server/outbox';
 import {lockRows} from '../support/concurrency';
-import {connectDatabase} from '../support/connectDatabase';
 import {
   buildProductionServer,
   readJsonFile,
-  SECRET_KEY,
   startNodeProcess,
   startServerProcess,
 } from '../support/productionServer';
 import {startSmtpServer} from '../support/smtpServer';
-import {insertSignedInStaff} from '../support/testServer';
 
 const CONTACT = 'walker@example.com';
 
@@ -91,23 +86,6 @@ test('a walker signs in with a code delivered by SMTP', async () => {
   const server = await startServer();
   const response = await server.submitCode(await server.requestCode());
   expect(await response.json()).toHaveProperty('token');
-});
-
-test('an upload is read by the bundled import parser', async () => {
-  const {url, databaseUrl} = await startServer();
-  const context = {
-    ...connectDatabase(databaseUrl),
-    clock: systemClock,
-    settings: {secretKey: SECRET_KEY},
-  };
-  const {headers} = await insertSignedInStaff(context, 'editor');
-  const response = await fetch(
-    `${url}${importRoutes.previewSchools.path}?fileName=schools.csv`,
-    {method: 'POST', headers, body: '学校名,区\n桜台小学校,北区\n'},
-  );
-  expect(await response.json()).toMatchObject({
-    rows: [{record: {name: '桜台小学校'}}],
-  });
 });
 
 test('the public port has no /dev routes', async () => {

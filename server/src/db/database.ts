@@ -57,3 +57,13 @@ export function openDatabase(
   const pool = createPool(databaseUrl, logger, config);
   return {db: createDatabase(pool), pool};
 }
+
+export function countConnections(pool: pg.Pool) {
+  return {
+    busy: pool.totalCount - pool.idleCount,
+    idle: pool.idleCount,
+    waiting: pool.waitingCount,
+  };
+}
+
+export type ConnectionCounts = ReturnType<typeof countConnections>;

@@ -2,6 +2,7 @@ import Fastify, {type FastifyInstance} from 'fastify';
 import type pg from 'pg';
 import {Gauge, Histogram, type Registry} from 'prom-client';
 import type {ServerContext} from '../context';
+import {countConnections} from '../db/database';
 import {getRoutePattern} from './requestLog';
 
 const DURATION_BUCKETS_SECONDS = [
@@ -18,25 +19,23 @@ const JOB_COUNTS_SQL = `
 
 function registerPoolGauge(
   registry: Registry,
-  {pool, staffDatabase}: ServerContext,
+  {pool, staffProcess}: ServerContext,
 ): void {
-  const poolsByName = {
-    walkers: pool,
-    ...(staffDatabase && {staff: staffDatabase.pool}),
-  };
   new Gauge({
     name: 'michikusa_database_connections',
     help: 'Connections that are busy or idle, and queries waiting for one',
     labelNames: ['pool', 'state'],
     registers: [registry],
     collect() {
-      for (const [
-        name,
-        {totalCount, idleCount, waitingCount},
-      ] of Object.entries(poolsByName)) {
-        this.labels(name, 'busy').set(totalCount - idleCount);
-        this.labels(name, 'idle').set(idleCount);
-        this.labels(name, 'waiting').set(waitingCount);
+      const countsByPool = {
+        walkers: countConnections(pool),
+        staff: staffProcess?.getStatus()?.connectionCounts,
+      };
+      this.reset();
+      for (const [poolName, counts] of Object.entries(countsByPool)) {
+        for (const [state, count] of Object.entries(counts ?? {})) {
+          this.labels(poolName, state).set(count);
+        }
       }
     },
   });

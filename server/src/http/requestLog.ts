@@ -32,6 +32,9 @@ export class RequestLogController extends LogController {
     request: FastifyRequest,
     reply: FastifyReply,
   ): void {
+    if (request.isForwarded) {
+      return;
+    }
     request.log.info(
       {
         method: request.method,

@@ -10,6 +10,7 @@ import {
   type WorkerEvents,
 } from 'graphile-worker';
 import type {ServerContext} from '../context';
+import {superviseService} from '../superviseService';
 import {JOBS} from '.';
 import type {JobDefinition} from './job';
 import {registerJobRecovery} from './recovery';
@@ -57,5 +58,18 @@ export function startJobRunner(
     parsedCronItems: parseCronItems(buildCronItems(jobs)),
     // Without batching, a job that ends during a database outage crashes the process.
     preset: {worker: {completeJobBatchDelay: 0, failJobBatchDelay: 0}},
+  });
+}
+
+/** graphile-worker stops for good when it cannot record a job's result during a database outage. */
+export function superviseJobRunner(
+  context: ServerContext,
+  stopSignal: Promise<void>,
+): Promise<void> {
+  return superviseService({
+    name: 'Job runner',
+    startService: () => startJobRunner(context),
+    stopSignal,
+    logger: context.logger,
   });
 }
