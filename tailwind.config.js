@@ -2,13 +2,20 @@ const {fontScale, platformSelect} = require('nativewind/theme');
 const defaultTheme = require('tailwindcss/defaultTheme');
 const plugin = require('tailwindcss/plugin');
 const {HUE_RAMPS, NEUTRAL_COLORS} = require('./core/src/brand/palette');
-const {FONT_FAMILIES} = require('./src/constants/fonts');
+const {FONT_FAMILIES, TEXT_SIZES} = require('./src/constants/fonts');
 
-// The system's text size scales text alone, so only font sizes and flex bases are in rem.
+// The system's text size scales text alone, so spacing is not in rem.
 const spacingInPixels = Object.fromEntries(
   Object.entries(defaultTheme.spacing).map(([name, value]) => [
     name,
     value.endsWith('rem') ? `${parseFloat(value) * 16}px` : value,
+  ]),
+);
+
+const fontSizes = Object.fromEntries(
+  Object.entries(TEXT_SIZES).map(([name, {fontSize, lineHeight}]) => [
+    name,
+    [`${fontSize}px`, `${lineHeight}px`],
   ]),
 );
 
@@ -38,6 +45,7 @@ module.exports = {
     colors: {transparent: 'transparent', ...NEUTRAL_COLORS, ...HUE_RAMPS},
     spacing: spacingInPixels,
     fontFamily: FONT_FAMILIES,
+    fontSize: fontSizes,
     borderRadius: {
       none: '0px',
       lg: '8px',

@@ -3,17 +3,14 @@ import {colorScheme} from 'nativewind';
 import type {RuntimeLoader} from '../../src/runtime/appRuntime';
 import {refreshQueries} from '../../src/runtime/queryClient';
 import {i18n} from '../../src/utils/i18n';
-import {phoneStore, subscribeToField} from './phoneState';
+import {subscribeToField} from './phoneState';
+import {applyTextSize} from './textScaling';
 
 const rootElement = document.documentElement;
 
 // In a browser, NativeWind sets its `dark` class only for an explicit choice, not for the system's scheme.
 function applyColorScheme(): void {
   rootElement.classList.toggle('dark', colorScheme.get() === 'dark');
-}
-
-function applyTextSize(): void {
-  rootElement.style.fontSize = phoneStore.getState().textSize;
 }
 
 /** Does for the page what a phone's system does for an app. */

@@ -2,6 +2,7 @@ import {insertIllustration} from '../../../dev/demo/images';
 import {BENCH_ILLUSTRATION} from '../../../dev/demo/noticeIllustrations';
 import {TEST_NOW} from '../../fakes/manualClock';
 import {insertNotice} from '../../support/noticeRecords';
+import {auditQueryStates} from '../support/auditQueryStates';
 import {auditScreen} from '../support/auditScreen';
 import {expect, test} from '../support/browserTest';
 
@@ -20,7 +21,13 @@ test('the notice screens pass the audit', async ({
   await phone.launch({walker, path: 'notices'});
   await expect(phone.getText('未読 2件')).toBeVisible();
   await auditScreen(phone, 'notices');
+  await auditQueryStates(phone, 'notices', phone.getText('未読 2件'));
   await phone.pressButton(/ベンチ/);
   await expect(page.getByRole('heading', {name: 'ベンチ'})).toBeVisible();
   await auditScreen(phone, 'notice');
+  await auditQueryStates(
+    phone,
+    'notice',
+    page.getByRole('heading', {name: 'ベンチ'}),
+  );
 });

@@ -64,3 +64,10 @@ test('Home passes the audit when it cannot load', async ({phone, walker}) => {
   await expect(phone.getText('読み込めませんでした')).toBeVisible();
   await auditScreen(phone, 'home-failed');
 });
+
+test('200% text scales a title to its maximum of 150%, as on a phone', async ({
+  phone,
+}) => {
+  await phone.launch({textSize: '200%'});
+  await expect(phone.getText('いつもの散歩が')).toHaveCSS('font-size', '36px');
+});
