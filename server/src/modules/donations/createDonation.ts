@@ -7,7 +7,7 @@ import {getFiscalYearAt} from '@michikusa/core/rules/calendar';
 import {calculateTickets} from '@michikusa/core/rules/tickets';
 import type {ServerContext} from '../../context';
 import type {Database} from '../../db/database';
-import {assertSameRequest, createIdReusedError} from '../../http/idempotency';
+import {createIdReusedError, findEarlierAttempt} from '../../http/idempotency';
 import {getPointSummary} from '../../ledger/balances';
 import {lockWalker, postLedgerEntry} from '../../ledger/postings';
 
@@ -39,13 +39,11 @@ export function createDonation(
   const {id, schoolId, points} = request;
   return db.transaction().execute(async trx => {
     await lockWalker(trx, walkerId);
-    const stored = await trx
-      .selectFrom('donations')
-      .selectAll()
-      .where('id', '=', id)
-      .executeTakeFirst();
+    const stored = await findEarlierAttempt(trx, 'donations', {
+      ...request,
+      walkerId,
+    });
     if (stored) {
-      assertSameRequest({...request, walkerId}, stored);
       return {
         ...request,
         ticketsIssued: stored.ticketsIssued,

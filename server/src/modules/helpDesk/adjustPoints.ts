@@ -5,7 +5,7 @@ import type {
 } from '@michikusa/core/contract/staff/helpDesk';
 import {getFiscalYearAt} from '@michikusa/core/rules/calendar';
 import type {ServerContext} from '../../context';
-import {assertSameRequest, createIdReusedError} from '../../http/idempotency';
+import {createIdReusedError, findEarlierAttempt} from '../../http/idempotency';
 import {getPointSummary} from '../../ledger/balances';
 import {lockWalker, postLedgerEntry} from '../../ledger/postings';
 import {recordAuditEvent} from '../auditLog/recordAuditEvent';
@@ -20,13 +20,11 @@ export function adjustPoints(
   const {id, amount, reason} = request;
   return db.transaction().execute(async trx => {
     await lockWalker(trx, walkerId);
-    const stored = await trx
-      .selectFrom('pointAdjustments')
-      .selectAll()
-      .where('id', '=', id)
-      .executeTakeFirst();
+    const stored = await findEarlierAttempt(trx, 'pointAdjustments', {
+      ...request,
+      walkerId,
+    });
     if (stored) {
-      assertSameRequest({...request, walkerId}, stored);
       return stored;
     }
 

@@ -10,7 +10,7 @@ import {
 } from '@michikusa/core/rules/corrections';
 import type {ServerContext} from '../../context';
 import type {DatabaseTransaction} from '../../db/database';
-import {assertSameRequest, createIdReusedError} from '../../http/idempotency';
+import {createIdReusedError, findEarlierAttempt} from '../../http/idempotency';
 import {getPointSummary} from '../../ledger/balances';
 import {lockWalker, postLedgerEntry} from '../../ledger/postings';
 import {recordAuditEvent} from '../auditLog/recordAuditEvent';
@@ -83,16 +83,14 @@ export async function correctSteps(
   request: Correction,
 ): Promise<CorrectionResult> {
   const {walkerId} = access;
-  const {id, date, steps} = request;
+  const {date, steps} = request;
   const result = await db.transaction().execute(async trx => {
     const {stepsEarnAfter} = await lockWalker(trx, walkerId);
-    const stored = await trx
-      .selectFrom('stepCorrections')
-      .selectAll()
-      .where('id', '=', id)
-      .executeTakeFirst();
+    const stored = await findEarlierAttempt(trx, 'stepCorrections', {
+      ...request,
+      walkerId,
+    });
     if (stored) {
-      assertSameRequest({...request, walkerId}, stored);
       return stored;
     }
 

@@ -11,7 +11,7 @@ import {
 import {sql} from 'kysely';
 import type {ServerContext} from '../../context';
 import type {DatabaseTransaction} from '../../db/database';
-import {assertSameRequest, createIdReusedError} from '../../http/idempotency';
+import {createIdReusedError, findEarlierAttempt} from '../../http/idempotency';
 import {requireFound} from '../../http/requireFound';
 import {getPointSummary} from '../../ledger/balances';
 import {lockWalker} from '../../ledger/postings';
@@ -96,13 +96,11 @@ export function createEntry(
   const {id, rewardId, tickets} = request;
   return db.transaction().execute(async trx => {
     await lockWalker(trx, walkerId);
-    const stored = await trx
-      .selectFrom('rewardEntries')
-      .selectAll()
-      .where('id', '=', id)
-      .executeTakeFirst();
+    const stored = await findEarlierAttempt(trx, 'rewardEntries', {
+      ...request,
+      walkerId,
+    });
     if (stored) {
-      assertSameRequest({...request, walkerId}, stored);
       return {
         ...request,
         entryNumber: stored.entryNumber,
