@@ -1,3 +1,4 @@
+import {setTimeout} from 'node:timers/promises';
 import {getFiscalYearAt} from '@michikusa/core/rules/calendar';
 import type {ServerContext} from '../../context';
 import type {Database} from '../../db/database';
@@ -10,8 +11,8 @@ import {clearBalances} from './clearBalances';
 
 type YearEndContext = Pick<ServerContext, 'db' | 'clock'>;
 
-/** A sync waits for at most one batch. */
-export const EXPIRY_BATCH_SIZE = 200;
+/** A sync waits for at most one batch: for its row locks, or for its WAL to reach the disk. */
+export const EXPIRY_BATCH_SIZE = 50;
 
 async function isExpiryCompleted(
   db: Database,
@@ -74,10 +75,13 @@ async function endFiscalYear(
 
   let walkerIds = await listNextBatch(db, fiscalYear);
   while (walkerIds.length > 0) {
+    const startMs = performance.now();
     await db.transaction().execute(async trx => {
       await lockWalkers(trx, walkerIds);
       await clearBalances(trx, walkerIds, fiscalYear, clock.now());
     });
+    // Pausing for as long as the batch took leaves the database to walkers half of the time.
+    await setTimeout(performance.now() - startMs);
     walkerIds = await listNextBatch(db, fiscalYear, walkerIds.at(-1));
   }
 
