@@ -1,3 +1,4 @@
+import {Readable} from 'node:stream';
 import {staffSchoolRoutes} from '@michikusa/core/contract/staff/schools';
 import Fastify from 'fastify';
 import {expect, onTestFinished, test} from 'vitest';
@@ -36,6 +37,17 @@ test("the staff process receives the client's address, not the one that the clie
   expect(response.json().forwardedFor).toBe('203.0.113.7');
 });
 
+test('a request that expects 100 Continue is forwarded', async () => {
+  const {app, staff} = await startForwardingServer();
+  const response = await app.inject({
+    method: 'POST',
+    url: staffSchoolRoutes.create.path,
+    headers: {...staff.headers, expect: '100-continue'},
+    body: {name: '桜台小学校'},
+  });
+  expect(response.json().body).toEqual({name: '桜台小学校'});
+});
+
 test('a request without a staff session is not forwarded', async () => {
   const {anonymous} = await startForwardingServer();
   await expect(
@@ -50,6 +62,21 @@ test('an oversized body is not forwarded', async () => {
       body: {name: 'a'.repeat(3_000_000)},
     }),
   ).rejects.toMatchObject({code: 'payload_too_large'});
+});
+
+test('an oversized body without a declared length is refused', async () => {
+  const {app, staff} = await startForwardingServer();
+  const response = await app.inject({
+    method: 'POST',
+    url: staffSchoolRoutes.create.path,
+    headers: {
+      ...staff.headers,
+      'content-type': 'text/plain',
+      'transfer-encoding': 'chunked',
+    },
+    payload: Readable.from([Buffer.alloc(3_000_000)]),
+  });
+  expect(response.json().code).toBe('payload_too_large');
 });
 
 test("a walker's request is not forwarded", async () => {

@@ -1,3 +1,4 @@
+import {Readable} from 'node:stream';
 import replyFrom from '@fastify/reply-from';
 import {ApiError} from '@michikusa/core/contract/errors';
 import {HOUR_MS} from '@michikusa/core/rules/calendar';
@@ -21,36 +22,56 @@ declare module 'fastify' {
 function hasBody({method, headers}: FastifyRequest): boolean {
   const isRead = method === 'GET' || method === 'HEAD';
   return (
-    !isRead && ('content-length' in headers || 'transfer-encoding' in headers)
+    !isRead &&
+    (Number(headers['content-length']) > 0 || 'transfer-encoding' in headers)
   );
+}
+
+/** Enforces the route's `bodyLimit` here, because the staff process would reset the connection mid-upload. */
+async function* readLimitedBody({raw, headers, routeOptions}: FastifyRequest) {
+  const declaredByteCount = Number(headers['content-length'] ?? 0);
+  let byteCount = 0;
+  for await (const chunk of raw.iterator({destroyOnReturn: false})) {
+    byteCount += chunk.length;
+    if (Math.max(byteCount, declaredByteCount) > routeOptions.bodyLimit) {
+      throw new ApiError(
+        'payload_too_large',
+        `The body exceeds ${routeOptions.bodyLimit} bytes`,
+      );
+    }
+    yield chunk;
+  }
+}
+
+function toForwardingError(error: Error & {statusCode?: number}): Error {
+  if (error.cause instanceof ApiError) {
+    return error.cause;
+  }
+  return error.statusCode === 400
+    ? error
+    : new ApiError('unavailable', 'The staff process did not reply');
 }
 
 function createForwardingHook({
   waitForUrl,
 }: StaffProcess): preParsingHookHandler {
-  return (request, reply, payload, done) => {
-    // The local parser refuses it. The staff process would reset the connection mid-upload.
-    if (
-      Number(request.headers['content-length']) > request.routeOptions.bodyLimit
-    ) {
-      done();
-      return;
-    }
+  // The hook never calls `done`, so the route's own parser and handler do not run.
+  return (request, reply) => {
     request.isForwarded = true;
     if (hasBody(request)) {
-      request.body = payload;
+      request.body = Readable.from(readLimitedBody(request));
     }
     reply.from(undefined, {
       getUpstream: waitForUrl,
-      rewriteRequestHeaders: (_request, headers) => ({
+      // Node has already answered `Expect: 100-continue`.
+      rewriteRequestHeaders: (_request, {expect, ...headers}) => ({
         ...headers,
         'x-forwarded-for': request.ip,
       }),
-      onError() {
+      onError(_reply, {error}) {
         request.isForwarded = false;
-        reply.send(
-          new ApiError('unavailable', 'The staff process did not reply'),
-        );
+        // Part of the body may be unread.
+        reply.header('connection', 'close').send(toForwardingError(error));
       },
     });
   };
@@ -69,7 +90,6 @@ export async function registerStaffForwarding(
     return;
   }
   await app.register(replyFrom, {
-    // The default client, undici, refuses the `Expect: 100-continue` that curl sends with an upload.
     http: {requestOptions: {timeout: HOUR_MS}},
     destroyAgent: true,
     disableRequestLogging: true,
