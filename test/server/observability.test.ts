@@ -1,3 +1,4 @@
+import {connect} from 'node:net';
 import {pino} from 'pino';
 import {Registry} from 'prom-client';
 import {expect} from 'vitest';
@@ -87,4 +88,24 @@ test('the metrics count the jobs that are due', async () => {
   const {db, readMetrics} = await startMeasuredServer();
   await enqueueJob(db, purgeExpiredJob);
   expect(await readMetrics()).toContain('michikusa_jobs{state="due"} 1');
+});
+
+test('a client that disconnects during its upload is not logged as a database failure', async () => {
+  const {app, logLines} = await startLoggedServer();
+  const statusCodes = [];
+  app.addHook('onSend', async (_request, reply) => {
+    statusCodes.push(reply.statusCode);
+  });
+  const {port} = new URL(await app.listen({host: '127.0.0.1', port: 0}));
+  const socket = connect(port, '127.0.0.1');
+  app.server.once('request', request =>
+    request.once('resume', () => socket.destroy()),
+  );
+
+  socket.write(
+    'POST /v1/sign-in/code HTTP/1.1\r\nhost: localhost\r\ncontent-type: application/json\r\ncontent-length: 99\r\n\r\n{',
+  );
+
+  await expect.poll(() => statusCodes, {timeout: 30_000}).toEqual([400]);
+  expect(logLines.map(line => line.msg)).not.toContain('Database unavailable');
 });

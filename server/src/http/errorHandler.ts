@@ -18,12 +18,6 @@ function toApiError(error: FastifyError | Error): ApiError {
   ) {
     return new ApiError('fiscal_year_closed', error.message);
   }
-  if (isTransientDatabaseError(error)) {
-    return new ApiError(
-      'unavailable',
-      'The database is unreachable or timed out',
-    );
-  }
   const statusCode = 'statusCode' in error ? error.statusCode : undefined;
   if (statusCode === 413) {
     return new ApiError('payload_too_large', error.message);
@@ -32,6 +26,13 @@ function toApiError(error: FastifyError | Error): ApiError {
     return new ApiError(
       'invalid_request',
       error.message.slice(0, MAX_MESSAGE_LENGTH),
+    );
+  }
+  // Checked after the status, because a client that drops its connection causes ECONNRESET too.
+  if (isTransientDatabaseError(error)) {
+    return new ApiError(
+      'unavailable',
+      'The database is unreachable or timed out',
     );
   }
   return new ApiError('internal_error', 'The request failed on the server');
@@ -46,7 +47,7 @@ export function prepareErrorReply(
   const {code, details, statusCode} = apiError;
   if (code === 'internal_error') {
     reply.log.error(describeError(error), 'Request failed');
-  } else if (isTransientDatabaseError(error)) {
+  } else if (code === 'unavailable' && isTransientDatabaseError(error)) {
     reply.log.warn(describeError(error), 'Database unavailable');
   }
   if (details?.retryAfterSeconds !== undefined) {
