@@ -7,6 +7,11 @@ import {
   createSynchronizer,
   type Synchronizer,
 } from '../services/sync/synchronizer';
+import {createWalkAnnouncer} from '../services/walks/walkAnnouncer';
+import {
+  createWalkTracker,
+  type WalkTracker,
+} from '../services/walks/walkTracker';
 import {loadAppStores, type AppStores} from '../store/appStores';
 import {i18n} from '../utils/i18n';
 import {applyPreferences} from './applyPreferences';
@@ -17,6 +22,8 @@ export interface AppRuntime extends AppPorts {
   stores: AppStores;
   queryClient: QueryClient;
   synchronizer: Synchronizer;
+  /** Outlives the screens: Android can unmount them all during a walk. */
+  walkTracker: WalkTracker;
 }
 
 export type RuntimeLoader = () => Promise<AppRuntime>;
@@ -38,7 +45,11 @@ async function createAppRuntime(ports: AppPorts): Promise<AppRuntime> {
       announceSuccess(i18n.t('common.pointsEarned', {count: pointsAwarded}));
     }
   });
-  return {...base, api, synchronizer};
+  const walkTracker = createWalkTracker(
+    {...base, api},
+    createWalkAnnouncer(base),
+  );
+  return {...base, api, synchronizer, walkTracker};
 }
 
 /** The loader builds the runtime once per process, and tries again after a failure. */

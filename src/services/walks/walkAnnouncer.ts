@@ -12,7 +12,7 @@ import {listRemainingCheckpoints} from './walkProgress';
 export function createWalkAnnouncer({
   notifier,
   queryClient,
-}: AppRuntime): WalkAnnouncer {
+}: Pick<AppRuntime, 'notifier' | 'queryClient'>): WalkAnnouncer {
   function showNotification(walk: ActiveWalk, message: string): void {
     void notifier.show(walk.title, message, ACTIVE_WALK_PATH);
   }
