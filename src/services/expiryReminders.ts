@@ -3,13 +3,14 @@ import {listExpiryReminderTimes} from '@michikusa/core/rules/expiryReminders';
 import type {AppRuntime} from '../runtime/appRuntime';
 import {i18n} from '../utils/i18n';
 import {buildPointSummaryQuery} from './pointSummaryQuery';
+import {buildStandingDonationQuery} from './standingDonationQuery';
 
 type ReminderDependencies = Pick<
   AppRuntime,
   'api' | 'clock' | 'notifier' | 'queryClient' | 'stores'
 >;
 
-/** Schedules March's reminders for a walker with a balance, and cancels them at 0. Rejects, changing nothing, while offline. */
+/** Schedules March's reminders while points would expire, and cancels them otherwise. Rejects, changing nothing, while offline. */
 export async function scheduleExpiryReminders(
   dependencies: ReminderDependencies,
 ): Promise<void> {
@@ -18,13 +19,18 @@ export async function scheduleExpiryReminders(
   if (!hasProfile || (await notifier.getPermission()) !== 'granted') {
     return;
   }
-  const {balance, expiresOn} = await queryClient.fetchQuery(
-    buildPointSummaryQuery(api),
-  );
+  const [{balance, expiresOn}, standingDonation] = await Promise.all([
+    queryClient.query(buildPointSummaryQuery(api)),
+    // Only this phone changes the setting, and each change updates the cached reply.
+    queryClient.query({
+      ...buildStandingDonationQuery(api),
+      staleTime: 'static',
+    }),
+  ]);
   if (stores.session.getState().walkerId !== walkerId) {
     return;
   }
-  if (balance === 0) {
+  if (balance === 0 || standingDonation.isEnabled) {
     await notifier.cancelScheduled();
     return;
   }

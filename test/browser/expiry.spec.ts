@@ -1,5 +1,6 @@
 import {donatePoints} from '../support/givingRecords';
 import {grantPoints} from '../support/records';
+import {saveStandingDonation} from '../support/settlementRecords';
 import {expect, test} from './support/browserTest';
 
 async function launchWithPoints({server, phone}, time) {
@@ -67,4 +68,38 @@ test('reminders are scheduled for a balance and cancelled once it is donated', a
   await donatePoints(walker, 120);
   await phone.page.reload();
   await expect.poll(() => listReminderTimes(phone)).toEqual([]);
+});
+
+test('reminders are scheduled only while the standing donation is off', async ({
+  server,
+  phone,
+}) => {
+  await launchWithPoints({server, phone}, '2027-02-01T12:00:00+09:00');
+  await expect.poll(() => listReminderTimes(phone)).toHaveLength(3);
+
+  await phone.openNotification('standing-donation');
+  await phone.pressButton('寄付先を選んで始める');
+  await phone.pressButton(/学校を指定しない/);
+  await phone.pressButton('この内容で設定する');
+  await expect.poll(() => listReminderTimes(phone)).toEqual([]);
+
+  await phone.pressButton('自動寄付を解除する');
+  await phone.pressButton('解除する');
+  await expect.poll(() => listReminderTimes(phone)).toHaveLength(3);
+});
+
+test('with a standing donation, the Give screens say that the points will be donated', async ({
+  server,
+  phone,
+  walker,
+}) => {
+  await grantPoints(server, walker.id, 120);
+  await saveStandingDonation(walker);
+  await phone.launch({walker, path: 'give'});
+  await expect(
+    phone.getText('2027年3月31日に自動で寄付されます'),
+  ).toBeVisible();
+  await phone.pressButton('ポイントのため方');
+  await expect(phone.getText('自動寄付を設定中です')).toBeVisible();
+  await expect(phone.getText('期限は毎年3月31日です')).toBeHidden();
 });

@@ -22,6 +22,7 @@ import type {TabParamList} from '../../navigation/tabs/tabs';
 import {useAppNavigation} from '../../navigation/useAppNavigation';
 import {useCity} from '../../utils/hooks/city/useCity';
 import {DetailRow} from './components/DetailRow';
+import {YearEndRow} from './components/YearEndRow';
 import {LEDGER_KIND_STYLES} from './ledgerKinds';
 
 export function EarningGuideScreen() {
@@ -122,11 +123,7 @@ export function EarningGuideScreen() {
             subtitle={t('give.ticketRule', {points: POINTS_PER_TICKET})}
             onPress={() => navigation.navigate('Donate')}
           />
-          <ListRow
-            {...LEDGER_KIND_STYLES.expiry}
-            title={t('give.earning.expiry')}
-            subtitle={t('give.earning.expiryHint')}
-          />
+          <YearEndRow />
         </Card>
       </Section>
     </Screen>

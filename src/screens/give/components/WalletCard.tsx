@@ -2,6 +2,7 @@ import type {PointSummary} from '@michikusa/core/contract/points';
 import {isExpiryWarningPeriod} from '@michikusa/core/rules/calendar';
 import {POINTS_PER_TICKET} from '@michikusa/core/rules/tickets';
 import Heart from 'iconsax-react-nativejs/dist/esm/Heart';
+import LampOn from 'iconsax-react-nativejs/dist/esm/LampOn';
 import {useTranslation} from 'react-i18next';
 import {View} from 'react-native';
 import {AppText} from '../../../components/AppText';
@@ -14,6 +15,7 @@ import {getUnexpiredBalance} from '../../../utils/helpers/balance';
 import {formatInteger} from '../../../utils/helpers/numbers';
 import {useDateFormat} from '../../../utils/hooks/common/useDateFormat';
 import {useToday} from '../../../utils/hooks/common/useToday';
+import {useStandingDonation} from '../../../utils/hooks/impact/useStandingDonation';
 
 export function WalletCard({summary}: {summary: PointSummary}) {
   const {t} = useTranslation();
@@ -21,11 +23,18 @@ export function WalletCard({summary}: {summary: PointSummary}) {
   const {formatDate} = useDateFormat();
   const today = useToday();
   const balance = getUnexpiredBalance(summary, today);
+  const hasStandingDonation = useStandingDonation().data?.isEnabled;
+  const deadlineMessage = t(
+    hasStandingDonation ? 'give.wallet.standingDate' : 'give.wallet.deadline',
+    {date: formatDate(summary.expiresOn)},
+  );
 
   return (
     <Card
       className="gap-4"
-      isUrgent={balance > 0 && isExpiryWarningPeriod(today)}
+      isUrgent={
+        balance > 0 && !hasStandingDonation && isExpiryWarningPeriod(today)
+      }
     >
       <Glow hue="violet" origin="topLeft" />
       <Glow hue="lime" origin="bottomRight" />
@@ -41,16 +50,22 @@ export function WalletCard({summary}: {summary: PointSummary}) {
           unit={t('give.units.points', {count: balance})}
         />
         <AppText variant="caption" className="text-center">
-          {balance > 0
-            ? t('give.wallet.deadline', {date: formatDate(summary.expiresOn)})
-            : t('give.wallet.empty')}
+          {balance > 0 ? deadlineMessage : t('give.wallet.empty')}
         </AppText>
       </View>
-      <PillButton
-        icon={Heart}
-        label={t('give.wallet.donate')}
-        onPress={() => navigation.navigate('Donate')}
-      />
+      {balance > 0 ? (
+        <PillButton
+          icon={Heart}
+          label={t('give.wallet.donate')}
+          onPress={() => navigation.navigate('Donate')}
+        />
+      ) : (
+        <PillButton
+          icon={LampOn}
+          label={t('give.earning.open')}
+          onPress={() => navigation.navigate('EarningGuide')}
+        />
+      )}
       <AppText variant="caption" className="text-center">
         {t('give.ticketRule', {points: POINTS_PER_TICKET})}
       </AppText>

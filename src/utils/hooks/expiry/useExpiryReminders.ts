@@ -5,7 +5,7 @@ import {scheduleExpiryReminders} from '../../../services/expiryReminders';
 import {buildPointSummaryQuery} from '../../../services/pointSummaryQuery';
 import {useRuntime} from '../common/useRuntime';
 
-/** Reschedules after every fetch of the balance, and after a change of language. */
+/** Reschedules after every fetch of the balance, which follows every mutation, and after a change of language. */
 export function useExpiryReminders(): void {
   const runtime = useRuntime();
   const {language} = useTranslation().i18n;

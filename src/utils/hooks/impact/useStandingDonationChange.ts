@@ -1,6 +1,6 @@
 import {useMutation} from '@tanstack/react-query';
+import {buildStandingDonationQuery} from '../../../services/standingDonationQuery';
 import {useRuntime} from '../common/useRuntime';
-import {STANDING_DONATION_KEY} from './useStandingDonation';
 
 /** A null setting turns the standing donation off. */
 export function useStandingDonationChange() {
@@ -10,6 +10,7 @@ export function useStandingDonationChange() {
       setting
         ? api.impact.saveStandingDonation({body: setting})
         : api.impact.deleteStandingDonation(),
-    onSuccess: saved => queryClient.setQueryData(STANDING_DONATION_KEY, saved),
+    onSuccess: saved =>
+      queryClient.setQueryData(buildStandingDonationQuery(api).queryKey, saved),
   });
 }
