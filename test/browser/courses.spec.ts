@@ -152,6 +152,43 @@ test('denied or approximate location disables the start and offers settings', as
   await expect(phone.getButton('歩きはじめる')).toBeEnabled();
 });
 
+test('refusing the location prompt at the start leads to settings', async ({
+  phone,
+  page,
+  server,
+  walker,
+}) => {
+  const {id} = await insertCourse(server.db);
+  await phone.launch({
+    walker,
+    path: `courses/${id}`,
+    locationAccess: 'undetermined',
+    promptAnswer: 'deny',
+  });
+  await phone.pressButton('歩きはじめる');
+  await page
+    .getByRole('dialog')
+    .getByRole('button', {name: '設定を開く'})
+    .click();
+  expect((await phone.getState()).systemRequests).toEqual([
+    'Open app settings',
+  ]);
+});
+
+test('a withdrawn course is not shown from the cache', async ({
+  phone,
+  server,
+  walker,
+}) => {
+  const {id} = await insertCourse(server.db);
+  await phone.launch({walker, path: `courses/${id}`});
+  await expect(phone.getText('川沿いコース')).toBeVisible();
+  await server.db.updateTable('courses').set({publishAt: null}).execute();
+  await phone.pressButton('歩きはじめる');
+  await expect(phone.getText('川沿いコース')).toBeHidden();
+  await expect(phone.getText('掲載が終了した可能性があります')).toBeVisible();
+});
+
 test('signing out waits for the checkpoints of a walk finished offline', async ({
   phone,
   page,

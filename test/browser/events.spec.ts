@@ -57,7 +57,22 @@ test('an event that ends while its screen is open refuses the check-in', async (
   });
   await phone.pressButton('チェックイン');
   await expect(phone.getText('このイベントは終了しました。')).toBeVisible();
+  await expect(phone.getButton('もう一度試す')).toBeHidden();
   expect(await getBalance(walker)).toBe(0);
+});
+
+test('a second press at a stamped spot says that it is stamped', async ({
+  phone,
+  server,
+  walker,
+}) => {
+  const {id} = await insertRally(server.db);
+  await phone.launch({walker, path: `events/${id}`});
+  await phone.pressButton('スタンプを押す');
+  await expect(phone.getText('スタンプ 3個中1個')).toBeVisible();
+  await phone.pressButton('閉じる');
+  await phone.pressButton('スタンプを押す');
+  await expect(phone.getText('ここのスタンプは押してあります')).toBeVisible();
 });
 
 test('stamping every spot fills the stamp book and earns the bonus', async ({

@@ -31,7 +31,7 @@ test('acceptance 6: a balance of 120 expires on 1 April and the ledger shows it'
   await expect(page.getByTestId('home-balance')).toHaveText('0 ポイント');
   await expect(phone.getButton('いま寄付する')).toBeHidden();
   await phone.openTab('寄付');
-  await expect(phone.getText('期限切れで失効')).toBeVisible();
+  await expect(phone.getText('期限切れ')).toBeVisible();
   await expect(phone.getText('−120pt')).toBeVisible();
 });
 

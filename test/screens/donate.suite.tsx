@@ -38,6 +38,13 @@ async function createPendingDonation(serverState = {}) {
 }
 
 describe('choosing a school', () => {
+  test('an empty balance is pointed out before the choice', async () => {
+    await launchSignedInApp('donate');
+    expect(
+      await screen.findByText('寄付できるポイントがありません'),
+    ).toBeOnTheScreen();
+  });
+
   test('a search in katakana narrows the list', async () => {
     await launchSignedInApp('donate');
     await fillField('学校をさがす', 'ミドリ');
@@ -121,7 +128,7 @@ describe('the amount', () => {
 
   test('an empty balance leads to the earning guide', async () => {
     await launchSignedInApp(AMOUNT_PATH);
-    await pressButton('ポイントのため方');
+    await pressButton('ポイントのため方を見る');
     expect(await screen.findByText('1日に最大20ポイント')).toBeOnTheScreen();
   });
 });

@@ -17,6 +17,12 @@ test('the wallet shows 0 for a balance whose fiscal year has ended', async () =>
   );
 });
 
+test('an empty wallet leads to the earning guide', async () => {
+  await launchSignedInApp('give');
+  await pressButton('ポイントのため方を見る');
+  expect(await screen.findByText('1日に最大20ポイント')).toBeOnTheScreen();
+});
+
 test("the ledger shows an adjustment's reason", async () => {
   const phone = await createSignedInPhone({balance: 20});
   addLedgerEntry(phone.server.state, {
@@ -31,7 +37,7 @@ test("the ledger shows an adjustment's reason", async () => {
 
 test('a ledger filter without entries has its own message', async () => {
   await launchSignedInApp('points');
-  await pressControl(TAB_ROLE, '失効');
+  await pressControl(TAB_ROLE, '期限切れ');
   expect(
     await screen.findByText('期限切れになったポイントはありません。'),
   ).toBeOnTheScreen();

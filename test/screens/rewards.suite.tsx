@@ -86,6 +86,25 @@ describe('a reward', () => {
     },
   );
 
+  test('says how many more points would give a first ticket', async () => {
+    await openReward({tickets: 0, balance: 70});
+    expect(await screen.findByText(/あと30ポイント/)).toBeOnTheScreen();
+  });
+
+  test('leads to a donation when the balance would give a first ticket', async () => {
+    await openReward({tickets: 0, balance: 100});
+    await pressButton('ポイントを寄付する');
+    expect(await screen.findByText('寄付先を選ぶ')).toBeOnTheScreen();
+  });
+
+  test('leads a walker with no affiliation to the profile', async () => {
+    await openReward({profile: {...FAKE_PROFILE, affiliation: 'none'}});
+    await pressButton('プロフィールを確認する');
+    expect(
+      await screen.findByDisplayValue(FAKE_PROFILE.nickname),
+    ).toBeOnTheScreen();
+  });
+
   test('offers no entry once it has closed', async () => {
     await openReward({rewards: [{...FAKE_REWARD, status: 'closed'}]});
     expect(await screen.findByText('応募を締め切りました')).toBeOnTheScreen();

@@ -1,53 +1,13 @@
-import {HUE_RAMPS, type Hue} from '@michikusa/core/brand/palette';
+import type {Hue} from '@michikusa/core/brand/palette';
 import type {Icon} from 'iconsax-react-nativejs';
-import {View} from 'react-native';
-import Svg, {Rect} from 'react-native-svg';
-import {PopIn} from '../feedback/PopIn';
 import {IconDisc} from '../IconDisc';
-
-const CONFETTI_HUES: Hue[] = [
-  'lime',
-  'violet',
-  'yellow',
-  'sky',
-  'orange',
-  'green',
-  'violet',
-];
-const CONFETTI = [...CONFETTI_HUES, ...CONFETTI_HUES].map(
-  (hue, index, pieces) => ({
-    color: HUE_RAMPS[hue][500],
-    angle: (360 * index) / pieces.length,
-    length: index % 2 === 0 ? 16 : 7,
-  }),
-);
+import {ConfettiBurst} from './ConfettiBurst';
 
 /** An icon in a burst of confetti, for a result worth celebrating. */
 export function CelebrationBadge({icon, hue}: {icon: Icon; hue: Hue}) {
   return (
-    <PopIn>
-      <View
-        aria-hidden
-        className="h-40 w-40 items-center justify-center self-center"
-      >
-        <View className="absolute inset-0">
-          <Svg width="100%" height="100%" viewBox="-80 -80 160 160">
-            {CONFETTI.map(({color, angle, length}) => (
-              <Rect
-                key={angle}
-                x={-3.5}
-                y={60}
-                width={7}
-                height={length}
-                rx={3.5}
-                fill={color}
-                transform={`rotate(${angle})`}
-              />
-            ))}
-          </Svg>
-        </View>
-        <IconDisc icon={icon} hue={hue} size={96} />
-      </View>
-    </PopIn>
+    <ConfettiBurst size={160}>
+      <IconDisc icon={icon} hue={hue} size={96} />
+    </ConfettiBurst>
   );
 }

@@ -1,6 +1,9 @@
 import {useTranslation} from 'react-i18next';
+import {Banner} from '../../components/feedback/Banner';
 import type {ScreenProps} from '../../navigation/rootParamList';
 import {useAppNavigation} from '../../navigation/useAppNavigation';
+import {useBalance} from '../../utils/hooks/points/useBalance';
+import {EarningGuideButton} from './components/EarningGuideButton';
 import {PendingRequestBanner} from './components/PendingRequestBanner';
 import {SchoolPicker} from './components/SchoolPicker';
 import {DonationAmountScreen} from './DonationAmountScreen';
@@ -8,6 +11,7 @@ import {DonationAmountScreen} from './DonationAmountScreen';
 export function DonateScreen({route}: ScreenProps<'Donate'>) {
   const {t} = useTranslation();
   const navigation = useAppNavigation();
+  const balance = useBalance();
   const preselectedId = route.params?.schoolId;
 
   if (preselectedId) {
@@ -21,6 +25,14 @@ export function DonateScreen({route}: ScreenProps<'Donate'>) {
       }
     >
       <PendingRequestBanner />
+      {balance === 0 && (
+        <Banner
+          title={t('give.amount.noPoints')}
+          message={t('give.wallet.empty')}
+        >
+          <EarningGuideButton />
+        </Banner>
+      )}
     </SchoolPicker>
   );
 }

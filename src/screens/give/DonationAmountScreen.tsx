@@ -16,8 +16,10 @@ import {useAppNavigation} from '../../navigation/useAppNavigation';
 import {createDonationRequest} from '../../services/spendingRequests';
 import {listDonationPresets} from '../../utils/helpers/amountPresets';
 import {useAmountForm} from '../../utils/hooks/donations/useAmountForm';
+import {useBalance} from '../../utils/hooks/points/useBalance';
 import {usePointSummary} from '../../utils/hooks/points/usePointSummary';
 import {useSchools} from '../../utils/hooks/schools/useSchools';
+import {EarningGuideButton} from './components/EarningGuideButton';
 import {PendingRequestBanner} from './components/PendingRequestBanner';
 import {ReviewButton} from './components/ReviewButton';
 import {SchoolRow} from './components/SchoolRow';
@@ -29,7 +31,7 @@ export function DonationAmountScreen({route}: ScreenProps<'DonationAmount'>) {
   const {schoolId} = route.params;
   const schoolsQuery = useSchools();
   const summaryQuery = usePointSummary();
-  const balance = summaryQuery.data?.balance ?? 0;
+  const balance = useBalance() ?? 0;
   const {control, amount, isOverMax, hasTypedText, setAmount} =
     useAmountForm(balance);
   const school =
@@ -51,7 +53,8 @@ export function DonationAmountScreen({route}: ScreenProps<'DonationAmount'>) {
       hue="violet"
       header={<InnerHeader title={t('give.amount.title')} />}
       footer={
-        school !== undefined && (
+        school !== undefined &&
+        balance > 0 && (
           <ReviewButton
             amount={amount}
             createRequest={points => createDonationRequest(school, points)}
@@ -77,13 +80,7 @@ export function DonationAmountScreen({route}: ScreenProps<'DonationAmount'>) {
             hue: 'violet',
             title: t('give.amount.noPoints'),
             message: t('give.wallet.empty'),
-            children: (
-              <PillButton
-                variant="outline"
-                label={t('give.earning.title')}
-                onPress={() => navigation.navigate('EarningGuide')}
-              />
-            ),
+            children: <EarningGuideButton />,
           }}
         >
           {() => (
@@ -91,7 +88,7 @@ export function DonationAmountScreen({route}: ScreenProps<'DonationAmount'>) {
               <Card>
                 <SchoolRow school={school} trailing={changeSchoolButton} />
               </Card>
-              <View>
+              <View className="gap-2">
                 <FormField
                   control={control}
                   name="amount"

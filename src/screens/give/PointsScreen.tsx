@@ -19,13 +19,11 @@ import {ListScreen} from '../../components/layout/ListScreen';
 import {TopTabs} from '../../components/TopTabs';
 import {useAppNavigation} from '../../navigation/useAppNavigation';
 import {refreshQueries} from '../../runtime/queryClient';
-import {getUnexpiredBalance} from '../../utils/helpers/balance';
 import {groupEntriesByDate} from '../../utils/helpers/ledgerDays';
 import {useDateFormat} from '../../utils/hooks/common/useDateFormat';
 import {useRuntime} from '../../utils/hooks/common/useRuntime';
-import {useToday} from '../../utils/hooks/common/useToday';
+import {useBalance} from '../../utils/hooks/points/useBalance';
 import {useLedger} from '../../utils/hooks/points/useLedger';
-import {usePointSummary} from '../../utils/hooks/points/usePointSummary';
 import {LedgerRow} from './components/LedgerRow';
 
 export function PointsScreen() {
@@ -34,8 +32,7 @@ export function PointsScreen() {
   const {queryClient} = useRuntime();
   const {formatDate} = useDateFormat();
   const [filter, setFilter] = useState<LedgerFilter>('all');
-  const today = useToday();
-  const summary = usePointSummary().data;
+  const balance = useBalance();
   const ledgerQuery = useLedger(filter);
   const {hasNextPage, isFetching, isFetchNextPageError, fetchNextPage} =
     ledgerQuery;
@@ -81,13 +78,11 @@ export function PointsScreen() {
       }
     >
       <Card>
-        {summary && (
+        {balance !== undefined && (
           <ListRow
             icon={Coin}
             hue="violet"
-            title={t('common.pointCount', {
-              count: getUnexpiredBalance(summary, today),
-            })}
+            title={t('common.pointCount', {count: balance})}
             subtitle={t('give.wallet.balance')}
           />
         )}

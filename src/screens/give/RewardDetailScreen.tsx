@@ -11,6 +11,7 @@ import type {ScreenProps} from '../../navigation/rootParamList';
 import {useAppNavigation} from '../../navigation/useAppNavigation';
 import {refreshQueries} from '../../runtime/queryClient';
 import {getEntryBlockReason} from '../../utils/helpers/entryBlock';
+import {hideWithdrawnData} from '../../utils/helpers/hideWithdrawnData';
 import {useDateFormat} from '../../utils/hooks/common/useDateFormat';
 import {useRuntime} from '../../utils/hooks/common/useRuntime';
 import {usePointSummary} from '../../utils/hooks/points/usePointSummary';
@@ -28,11 +29,12 @@ export function RewardDetailScreen({route}: ScreenProps<'RewardDetail'>) {
   const {queryClient} = useRuntime();
   const {formatDateTime} = useDateFormat();
   const {rewardId} = route.params;
-  const rewardQuery = useReward(rewardId);
+  const rewardQuery = hideWithdrawnData(useReward(rewardId));
   const tickets = usePointSummary().data?.tickets;
   const blockReason = rewardQuery.data
     ? getEntryBlockReason(rewardQuery.data, tickets)
     : null;
+  const hasResult = blockReason === 'drawn' && Boolean(rewardQuery.data?.entry);
 
   return (
     <Screen
@@ -67,14 +69,16 @@ export function RewardDetailScreen({route}: ScreenProps<'RewardDetail'>) {
               {reward.title}
             </AppText>
             <RewardTags reward={reward} />
-            {blockReason && <EntryBlockBanner reason={blockReason} />}
+            {blockReason && !hasResult && (
+              <EntryBlockBanner reason={blockReason} />
+            )}
             {reward.entry && (
               <Card>
                 <AppText variant="heading" role="heading">
                   {t('give.entries.yours')}
                 </AppText>
                 <EntryDetails entry={reward.entry} />
-                {reward.status === 'drawn' && (
+                {hasResult && (
                   <PillButton
                     label={t('draws.result.open')}
                     onPress={() =>
@@ -97,7 +101,7 @@ export function RewardDetailScreen({route}: ScreenProps<'RewardDetail'>) {
                 label={t('give.details.drawAt')}
                 value={formatDateTime(reward.drawAt)}
               />
-              {tickets !== undefined && (
+              {reward.status === 'open' && tickets !== undefined && (
                 <DetailRow
                   label={t('give.wallet.tickets')}
                   value={t('common.ticketCount', {count: tickets})}

@@ -29,12 +29,24 @@ export function ActiveWalkScreen() {
   return (
     <Screen
       hue="green"
-      header={<InnerHeader title={walk?.title ?? t('walk.courses.title')} />}
+      header={<InnerHeader title={t('walk.courses.title')} />}
       footer={
-        <PillButton
-          label={t('walk.result.goHome')}
-          onPress={() => navigation.popTo('Tabs', {screen: 'Home'})}
-        />
+        walk ? (
+          <PillButton
+            label={t('walk.result.goHome')}
+            onPress={() => navigation.popTo('Tabs', {screen: 'Home'})}
+          />
+        ) : (
+          <PillButton
+            label={t('walk.active.none.action')}
+            onPress={() =>
+              navigation.popTo('Tabs', {
+                screen: 'Walk',
+                params: {section: 'courses'},
+              })
+            }
+          />
+        )
       }
     >
       <View className="grow justify-center">

@@ -3,6 +3,7 @@ import {QueryView} from '../../components/feedback/QueryView';
 import {InnerHeader} from '../../components/layout/InnerHeader';
 import {Screen} from '../../components/layout/Screen';
 import type {ScreenProps} from '../../navigation/rootParamList';
+import {hideWithdrawnData} from '../../utils/helpers/hideWithdrawnData';
 import {useCourse} from '../../utils/hooks/courses/useCourse';
 import {CourseDetails} from './components/CourseDetails';
 import {CourseStartButton} from './components/CourseStartButton';
@@ -10,7 +11,7 @@ import {LocationAccessBanner} from './components/LocationAccessBanner';
 
 export function CourseScreen({route}: ScreenProps<'Course'>) {
   const {t} = useTranslation();
-  const courseQuery = useCourse(route.params.id);
+  const courseQuery = hideWithdrawnData(useCourse(route.params.id));
   return (
     <Screen
       hue="green"

@@ -3,13 +3,14 @@ import {QueryView} from '../../components/feedback/QueryView';
 import {InnerHeader} from '../../components/layout/InnerHeader';
 import {Screen} from '../../components/layout/Screen';
 import type {ScreenProps} from '../../navigation/rootParamList';
+import {hideWithdrawnData} from '../../utils/helpers/hideWithdrawnData';
 import {useEvent} from '../../utils/hooks/events/useEvent';
 import {EventView} from './components/EventView';
 import {RallyView} from './components/RallyView';
 
 export function EventScreen({route}: ScreenProps<'Event'>) {
   const {t} = useTranslation();
-  const eventQuery = useEvent(route.params.id);
+  const eventQuery = hideWithdrawnData(useEvent(route.params.id));
   const event = eventQuery.data;
   const queryState = <QueryView query={eventQuery} />;
 

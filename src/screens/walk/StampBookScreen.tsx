@@ -6,6 +6,7 @@ import {QueryView} from '../../components/feedback/QueryView';
 import {InnerHeader} from '../../components/layout/InnerHeader';
 import {ListScreen} from '../../components/layout/ListScreen';
 import type {ScreenProps} from '../../navigation/rootParamList';
+import {hideWithdrawnData} from '../../utils/helpers/hideWithdrawnData';
 import {useEvent} from '../../utils/hooks/events/useEvent';
 import {StampBookPage} from './components/StampBookPage';
 import {StampProgress} from './components/StampProgress';
@@ -14,7 +15,7 @@ const PAGE_SIZE = 4;
 
 export function StampBookScreen({route}: ScreenProps<'StampBook'>) {
   const {t} = useTranslation();
-  const rallyQuery = useEvent(route.params.id);
+  const rallyQuery = hideWithdrawnData(useEvent(route.params.id));
   const spots = rallyQuery.data?.spots ?? [];
   const pageOffsets = Array.from(
     {length: Math.ceil(spots.length / PAGE_SIZE)},

@@ -7,6 +7,7 @@ import {InnerHeader} from '../../components/layout/InnerHeader';
 import {ListScreen} from '../../components/layout/ListScreen';
 import {Section} from '../../components/layout/Section';
 import type {ScreenProps} from '../../navigation/rootParamList';
+import {hideWithdrawnData} from '../../utils/helpers/hideWithdrawnData';
 import {useVirtualCourse} from '../../utils/hooks/courses/useVirtualCourse';
 import {useWalkFormat} from '../../utils/hooks/courses/useWalkFormat';
 import {CourseTags} from './components/CourseTags';
@@ -19,7 +20,7 @@ import {VirtualRunCard} from './components/VirtualRunCard';
 export function VirtualCourseScreen({route}: ScreenProps<'VirtualCourse'>) {
   const {t} = useTranslation();
   const {formatDistance} = useWalkFormat();
-  const courseQuery = useVirtualCourse(route.params.id);
+  const courseQuery = hideWithdrawnData(useVirtualCourse(route.params.id));
   const course = courseQuery.data;
   const milestones = course?.milestones ?? [];
   const activeRun = course?.run?.state === 'active' ? course.run : null;

@@ -65,7 +65,7 @@ export function ClaimForm({rewardId, result}: ClaimFormProps) {
       hue="yellow"
       header={<InnerHeader title={t('draws.claim.title')} />}
       footer={
-        <PillButton label={t('draws.claim.review')} onPress={reviewDelivery} />
+        <PillButton label={t('give.request.review')} onPress={reviewDelivery} />
       }
     >
       <AppText>{t('draws.claim.introduction', {title: result.title})}</AppText>
@@ -79,7 +79,7 @@ export function ClaimForm({rewardId, result}: ClaimFormProps) {
         isOpen={isConfirming}
         title={t('draws.claim.confirmTitle')}
         confirmLabel={t('draws.claim.confirm')}
-        cancelLabel={t('draws.claim.edit')}
+        cancelLabel={t('give.request.edit')}
         isBusy={claim.isPending}
         error={claim.error}
         onConfirm={() =>

@@ -1,4 +1,5 @@
 import {MIN_DRAW_AGE} from '@michikusa/core/rules/eligibility';
+import {CLAIM_PERIOD_DAYS} from '@michikusa/core/rules/prizes';
 import Notification from 'iconsax-react-nativejs/dist/esm/Notification';
 import People from 'iconsax-react-nativejs/dist/esm/People';
 import ShieldTick from 'iconsax-react-nativejs/dist/esm/ShieldTick';
@@ -38,7 +39,9 @@ export function DrawRules({seedHash}: {seedHash: string}) {
             </AppText>
           </View>
         ))}
-        <AppText tone="secondary">{t('give.rules.terms')}</AppText>
+        <AppText tone="secondary">
+          {t('give.rules.terms', {days: CLAIM_PERIOD_DAYS})}
+        </AppText>
         <DetailRow
           label={t('give.rules.sponsor')}
           value={city ? getLocalizedName(city) : t('give.rules.city')}
@@ -58,7 +61,7 @@ export function DrawRules({seedHash}: {seedHash: string}) {
         </AppText>
         <SelectableValue
           testID="seed-hash"
-          label={t('give.rules.seedHash')}
+          label={t('draws.method.seedHash.label')}
           value={formatHash(seedHash)}
         />
       </Card>

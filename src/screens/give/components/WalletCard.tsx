@@ -2,7 +2,6 @@ import type {PointSummary} from '@michikusa/core/contract/points';
 import {isExpiryWarningPeriod} from '@michikusa/core/rules/calendar';
 import {POINTS_PER_TICKET} from '@michikusa/core/rules/tickets';
 import Heart from 'iconsax-react-nativejs/dist/esm/Heart';
-import LampOn from 'iconsax-react-nativejs/dist/esm/LampOn';
 import {useTranslation} from 'react-i18next';
 import {View} from 'react-native';
 import {AppText} from '../../../components/AppText';
@@ -16,6 +15,7 @@ import {formatInteger} from '../../../utils/helpers/numbers';
 import {useDateFormat} from '../../../utils/hooks/common/useDateFormat';
 import {useToday} from '../../../utils/hooks/common/useToday';
 import {useStandingDonation} from '../../../utils/hooks/impact/useStandingDonation';
+import {EarningGuideButton} from './EarningGuideButton';
 
 export function WalletCard({summary}: {summary: PointSummary}) {
   const {t} = useTranslation();
@@ -60,11 +60,7 @@ export function WalletCard({summary}: {summary: PointSummary}) {
           onPress={() => navigation.navigate('Donate')}
         />
       ) : (
-        <PillButton
-          icon={LampOn}
-          label={t('give.earning.open')}
-          onPress={() => navigation.navigate('EarningGuide')}
-        />
+        <EarningGuideButton variant="filled" />
       )}
       <AppText variant="caption" className="text-center">
         {t('give.ticketRule', {points: POINTS_PER_TICKET})}

@@ -38,7 +38,7 @@ export function SchoolFigures({school}: {school: SchoolPage}) {
         )}
         <DetailRow
           label={t('impact.school.points')}
-          value={t('common.shortPoints', {points: school.points})}
+          value={t('common.pointCount', {count: school.points})}
         />
         <AppText variant="caption" tone="secondary">
           {t('impact.school.estimateNote', {count: pointsPerYen})}

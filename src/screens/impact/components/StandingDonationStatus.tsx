@@ -35,7 +35,7 @@ export function StandingDonationStatus({
             value={formatDate(summary.expiresOn)}
           />
           <DetailRow
-            label={t('impact.standing.balance')}
+            label={t('give.wallet.balance')}
             value={t('common.pointCount', {count: summary.balance})}
           />
           <DetailRow

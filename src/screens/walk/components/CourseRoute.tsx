@@ -20,6 +20,7 @@ export function CourseRoute(mapProps: CourseRouteProps) {
     <>
       <MapCard {...mapProps} accessibilityLabel={t('walk.courses.routeMap')} />
       <Section title={t('walk.courses.checkpoints')}>
+        <AppText tone="secondary">{t('walk.courses.rules')}</AppText>
         <Card className="gap-4">
           {mapProps.markers.map(marker =>
             marker.state === 'completed' ? (
@@ -39,9 +40,6 @@ export function CourseRoute(mapProps: CourseRouteProps) {
             ),
           )}
         </Card>
-        <AppText variant="caption" tone="secondary">
-          {t('walk.courses.rules')}
-        </AppText>
       </Section>
     </>
   );

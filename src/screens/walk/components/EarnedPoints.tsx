@@ -13,7 +13,7 @@ export function EarnedPoints({points}: {points: number}) {
       tone="green"
       className="text-center"
       value={`+${formatInteger(points)}`}
-      unit={t('common.units.points')}
+      unit={t('give.units.points', {count: points})}
     />
   );
 }

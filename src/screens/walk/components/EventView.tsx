@@ -13,7 +13,7 @@ import type {RefreshProps} from '../../../components/layout/useScrollProps';
 import {Sheet} from '../../../components/sheets/Sheet';
 import {buildMarker} from '../../../utils/helpers/mapMarkers';
 import {useEventCheckIn} from '../../../utils/hooks/events/useEventCheckIn';
-import {useLocationAccess} from '../../../utils/hooks/location/useLocationAccess';
+import {CheckInButton} from './CheckInButton';
 import {EarnedPoints} from './EarnedPoints';
 import {EventCodeSheet} from './EventCodeSheet';
 import {EventIntro} from './EventIntro';
@@ -30,7 +30,6 @@ export interface EventViewProps extends RefreshProps {
 
 export function EventView({event, onRefresh, children}: EventViewProps) {
   const {t} = useTranslation();
-  const {isRestricted} = useLocationAccess();
   const checkIn = useEventCheckIn(event.id);
   const [isEnteringCode, setIsEnteringCode] = useState(false);
   const [joinResult, setJoinResult] = useState<JoinResult | null>(null);
@@ -48,11 +47,10 @@ export function EventView({event, onRefresh, children}: EventViewProps) {
   const joinButtons = (
     <>
       {place && (
-        <PillButton
+        <CheckInButton
           label={t('walk.events.checkIn')}
           icon={Location}
           isBusy={checkIn.isPending}
-          isDisabled={isRestricted}
           onPress={startCheckIn}
         />
       )}

@@ -1,11 +1,11 @@
-import {findCheckInTarget} from '@michikusa/core/rules/arrival';
+import {findCheckInTarget, isWithinRadius} from '@michikusa/core/rules/arrival';
 import type {Coordinate} from '@michikusa/core/rules/geo';
 import Gps from 'iconsax-react-nativejs/dist/esm/Gps';
 import Verify from 'iconsax-react-nativejs/dist/esm/Verify';
 import {useState} from 'react';
 import {useTranslation} from 'react-i18next';
-import {AppText} from '../../../components/AppText';
 import {PillButton} from '../../../components/buttons/PillButton';
+import {Banner} from '../../../components/feedback/Banner';
 import {ErrorBanner} from '../../../components/feedback/ErrorBanner';
 import {InnerHeader} from '../../../components/layout/InnerHeader';
 import {ListScreen} from '../../../components/layout/ListScreen';
@@ -15,6 +15,7 @@ import {buildMarker} from '../../../utils/helpers/mapMarkers';
 import {useSpotStamp} from '../../../utils/hooks/events/useSpotStamp';
 import {useLocationAccess} from '../../../utils/hooks/location/useLocationAccess';
 import {usePositionReading} from '../../../utils/hooks/location/usePositionReading';
+import {CheckInButton} from './CheckInButton';
 import {EventIntro} from './EventIntro';
 import type {EventViewProps} from './EventView';
 import {FailureSheet} from './FailureSheet';
@@ -45,6 +46,10 @@ export function RallyView({event: rally, onRefresh, children}: EventViewProps) {
   }));
   const selectedRow = rows.find(({marker}) => marker.id === selectedMarkerId);
   const isTooFar = getErrorCode(stamp.error) === 'too_far';
+  const isAtStampedSpot =
+    isTooFar &&
+    position &&
+    rally.spots.some(spot => spot.hasEarned && isWithinRadius(position, spot));
 
   const stampSpot = () => stamp.mutate(openSpots);
 
@@ -55,11 +60,10 @@ export function RallyView({event: rally, onRefresh, children}: EventViewProps) {
         header={<InnerHeader title={t('walk.rally.title')} />}
         footer={
           canStamp && (
-            <PillButton
+            <CheckInButton
               label={t('walk.rally.stamp')}
               icon={Verify}
               isBusy={stamp.isPending}
-              isDisabled={isRestricted}
               onPress={stampSpot}
             />
           )
@@ -70,14 +74,17 @@ export function RallyView({event: rally, onRefresh, children}: EventViewProps) {
         onRefresh={onRefresh}
       >
         {children}
-        {rally.status !== 'ended' && <LocationAccessBanner />}
+        {canStamp && <LocationAccessBanner />}
         <EventIntro event={rally}>
+          {rally.status !== 'ended' && rally.stampCount === 0 && (
+            <Banner
+              title={t('walk.events.howToJoin.title')}
+              message={t('walk.rally.howTo')}
+            />
+          )}
           <StampBookCard rally={rally} />
         </EventIntro>
         <Section title={t('walk.rally.spots')}>
-          {rally.status !== 'ended' && (
-            <AppText tone="secondary">{t('walk.rally.howTo')}</AppText>
-          )}
           <MapCard
             polylines={[]}
             markers={rows.map(row => row.marker)}
@@ -86,19 +93,24 @@ export function RallyView({event: rally, onRefresh, children}: EventViewProps) {
             onMarkerPress={setSelectedMarkerId}
           />
           {selectedRow && <SpotCard {...selectedRow} />}
-          <PillButton
-            variant="outline"
-            label={t('walk.rally.measure')}
-            icon={Gps}
-            isBusy={positionReading.isPending}
-            isDisabled={isRestricted}
-            onPress={positionReading.mutate}
-          />
+          {!isRestricted && (
+            <PillButton
+              variant="outline"
+              label={t('walk.rally.measure')}
+              icon={Gps}
+              isBusy={positionReading.isPending}
+              onPress={positionReading.mutate}
+            />
+          )}
           <ErrorBanner error={positionReading.error} />
         </Section>
       </ListScreen>
       <FailureSheet
-        title={t('walk.rally.stampFailed')}
+        title={t(
+          isAtStampedSpot
+            ? 'walk.rally.alreadyStamped'
+            : 'walk.rally.stampFailed',
+        )}
         message={
           isTooFar
             ? t('walk.rally.nearest', {name: nearestSpot?.name})

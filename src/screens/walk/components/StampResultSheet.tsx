@@ -2,9 +2,9 @@ import type {CityEvent} from '@michikusa/core/contract/events';
 import MedalStar from 'iconsax-react-nativejs/dist/esm/MedalStar';
 import {useTranslation} from 'react-i18next';
 import {AppText} from '../../../components/AppText';
+import {ConfettiBurst} from '../../../components/art/ConfettiBurst';
 import {PillButton} from '../../../components/buttons/PillButton';
 import {Banner} from '../../../components/feedback/Banner';
-import {PopIn} from '../../../components/feedback/PopIn';
 import {Sheet} from '../../../components/sheets/Sheet';
 import {useAppNavigation} from '../../../navigation/useAppNavigation';
 import type {SpotStamp} from '../../../utils/hooks/events/useSpotStamp';
@@ -34,13 +34,13 @@ export function StampResultSheet({
 
   return (
     <Sheet isOpen title={t('walk.rally.stamped')} onClose={onClose}>
-      <PopIn>
+      <ConfettiBurst size={200}>
         <StampMark
           spotIndex={rally.spots.findIndex(({id}) => id === spot.id)}
           isStamped
-          size={160}
+          size={140}
         />
-      </PopIn>
+      </ConfettiBurst>
       <AppText variant="title" className="text-center">
         {spot.name}
       </AppText>

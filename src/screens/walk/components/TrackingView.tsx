@@ -15,7 +15,7 @@ import {buildMarker} from '../../../utils/helpers/mapMarkers';
 import {useArrivalCheck} from '../../../utils/hooks/courses/useArrivalCheck';
 import {useWalkGuidance} from '../../../utils/hooks/courses/useWalkGuidance';
 import {useWalkTracker} from '../../../utils/hooks/courses/useWalkTracker';
-import {useLocationAccess} from '../../../utils/hooks/location/useLocationAccess';
+import {CheckInButton} from './CheckInButton';
 import {CourseRoute} from './CourseRoute';
 import {FailureSheet} from './FailureSheet';
 import {TrackingBanners} from './TrackingBanners';
@@ -26,7 +26,6 @@ export function TrackingView({walk}: {walk: ActiveWalk}) {
   const navigation = useAppNavigation();
   const tracker = useWalkTracker();
   const arrivalCheck = useArrivalCheck();
-  const {isRestricted} = useLocationAccess();
   const {position, nextCheckpoint} = useWalkGuidance(walk);
   const [isGivingUp, setIsGivingUp] = useState(false);
   const markers = listCheckpoints(walk).map((checkpoint, index) =>
@@ -44,26 +43,28 @@ export function TrackingView({walk}: {walk: ActiveWalk}) {
   return (
     <Screen
       hue="green"
-      header={<InnerHeader title={walk.title} />}
+      header={<InnerHeader title={t('walk.courses.title')} />}
       footer={
-        <PillButton
+        <CheckInButton
           label={t('walk.active.arrive')}
           icon={Location}
           isBusy={arrivalCheck.isPending}
-          isDisabled={isRestricted}
           onPress={arrivalCheck.mutate}
         />
       }
     >
+      <AppText variant="title" role="heading">
+        {walk.title}
+      </AppText>
       <TrackingBanners walk={walk} />
       <Card>
         <Glow hue="green" />
         <WalkGuidance walk={walk} />
-        {walk.unsentPasses.length > 0 && (
-          <AppText variant="caption" tone="secondary">
-            {t('walk.active.unsent', {count: walk.unsentPasses.length})}
-          </AppText>
-        )}
+        <AppText variant="caption" tone="secondary">
+          {walk.unsentPasses.length > 0
+            ? t('walk.active.unsent', {count: walk.unsentPasses.length})
+            : t('walk.active.hint')}
+        </AppText>
       </Card>
       <CourseRoute
         polylines={walk.polylines}

@@ -39,7 +39,14 @@ export function VirtualRunCard({course}: {course: VirtualCourse}) {
   return (
     <Card>
       <Glow hue="sky" />
-      {run.state === 'completed' && <CelebrationBadge icon={Flag} hue="sky" />}
+      {run.state === 'completed' && (
+        <>
+          <CelebrationBadge icon={Flag} hue="sky" />
+          <AppText variant="heading" role="heading" className="text-center">
+            {t('walk.result.completed.title')}
+          </AppText>
+        </>
+      )}
       <EarnedPoints points={run.pointsAwarded} />
       <View>
         <AppText variant="caption" tone="secondary">

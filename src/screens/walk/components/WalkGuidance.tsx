@@ -12,7 +12,7 @@ import {useLocationAccess} from '../../../utils/hooks/location/useLocationAccess
 import {CompassDial} from './CompassDial';
 import {LabeledProgress} from './LabeledProgress';
 
-/** The way to the nearest remaining checkpoint, and the progress so far. */
+/** The way to the next checkpoint, and the progress so far. */
 export function WalkGuidance({walk}: {walk: ActiveWalk}) {
   const {t} = useTranslation();
   const {formatDirection} = useWalkFormat();
@@ -33,7 +33,7 @@ export function WalkGuidance({walk}: {walk: ActiveWalk}) {
         )}
         <View className="shrink grow basis-[8rem]">
           <AppText variant="caption" tone="secondary">
-            {t('walk.active.nearest')}
+            {t('walk.active.next')}
           </AppText>
           <AppText variant="heading">{nextCheckpoint.name}</AppText>
           {position ? (

@@ -2,20 +2,16 @@ import {MAX_RUN_HOURS} from '@michikusa/core/rules/courseRuns';
 import Flag from 'iconsax-react-nativejs/dist/esm/Flag';
 import Timer1 from 'iconsax-react-nativejs/dist/esm/Timer1';
 import {useTranslation} from 'react-i18next';
-import {View} from 'react-native';
-import {AppText} from '../../../components/AppText';
-import {CelebrationBadge} from '../../../components/art/CelebrationBadge';
 import {PillButton} from '../../../components/buttons/PillButton';
 import {ErrorBanner} from '../../../components/feedback/ErrorBanner';
 import {StateMessage} from '../../../components/feedback/StateMessage';
 import type {VisibleWalk} from '../../../utils/hooks/courses/useActiveWalk';
 import {useWalkResend} from '../../../utils/hooks/courses/useWalkResend';
-import {EarnedPoints} from './EarnedPoints';
+import {WalkCompletion} from './WalkCompletion';
 
 export function WalkResult({walk}: {walk: VisibleWalk}) {
   const {t} = useTranslation();
   const resend = useWalkResend();
-  const {pointsAwarded, checkpoints} = walk.run;
 
   if (walk.phase === 'timedOut') {
     return (
@@ -47,21 +43,5 @@ export function WalkResult({walk}: {walk: VisibleWalk}) {
       </>
     );
   }
-  return (
-    <View className="gap-3">
-      <CelebrationBadge icon={Flag} hue="green" />
-      <AppText variant="title" role="heading" className="text-center">
-        {t('walk.result.completed.title')}
-      </AppText>
-      <EarnedPoints points={pointsAwarded} />
-      <AppText tone="secondary" className="text-center">
-        {t('walk.result.completed.message', {count: checkpoints.length})}
-      </AppText>
-      {pointsAwarded === 0 && (
-        <AppText tone="secondary" className="text-center">
-          {t('walk.result.completed.noPoints')}
-        </AppText>
-      )}
-    </View>
-  );
+  return <WalkCompletion walk={walk} />;
 }

@@ -1,18 +1,18 @@
-import {findNearest} from '@michikusa/core/rules/direction';
 import {useStore} from 'zustand';
-import {listRemainingCheckpoints} from '../../../services/walks/walkProgress';
+import {
+  findNextCheckpoint,
+  listCheckpoints,
+} from '../../../services/walks/walkProgress';
 import type {ActiveWalk} from '../../../store/activeWalk';
 import {useWalkTracker} from './useWalkTracker';
 
-/** The state of the position watch, and the nearest remaining checkpoint. */
+/** The state of the position watch, and the checkpoint to walk to next. */
 export function useWalkGuidance(walk: ActiveWalk) {
   const {fix, ...status} = useStore(useWalkTracker().statusStore);
-  const remainingCheckpoints = listRemainingCheckpoints(walk);
+  const position = fix ?? undefined;
   return {
     ...status,
-    position: fix ?? undefined,
-    nextCheckpoint: fix
-      ? findNearest(fix, remainingCheckpoints)
-      : remainingCheckpoints[0],
+    position,
+    nextCheckpoint: findNextCheckpoint(listCheckpoints(walk), position),
   };
 }
