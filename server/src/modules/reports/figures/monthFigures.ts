@@ -63,15 +63,27 @@ async function listActivityGroups(
   return rows;
 }
 
-/** The net amount of the ledger entries written from `periodStart` on, and the walkers who have them. */
-export function selectLedgerTotal(db: Database, periodStart: Date) {
+/** Each walker's net amount of the ledger entries written from `periodStart` on. */
+export function selectWalkerTotals(db: Database, periodStart: Date) {
   return db
     .selectFrom('ledgerEntries')
-    .select(eb => [
-      sql<number>`coalesce(sum(amount), 0)`.as('points'),
-      eb.fn.count<number>('walkerId').distinct().as('personCount'),
+    .select(sql<number>`sum(amount)`.as('points'))
+    .where('createdAt', '>=', periodStart)
+    .groupBy('walkerId');
+}
+
+/** Grouping by walker first avoids the sort of every entry that `count(distinct)` needs. */
+export function sumWalkerTotals(
+  db: Database,
+  walkerTotals: ReturnType<typeof selectWalkerTotals>,
+): Promise<PointTotal> {
+  return db
+    .selectFrom(walkerTotals.as('walkerTotals'))
+    .select([
+      sql<number>`coalesce(sum(points), 0)`.as('points'),
+      sql<number>`count(*)`.as('personCount'),
     ])
-    .where('createdAt', '>=', periodStart);
+    .executeTakeFirstOrThrow();
 }
 
 /** Points count in the month of their posting, so a late sync cannot change a past month. */
@@ -82,9 +94,11 @@ export async function computeMonthFigures(
 ): Promise<MonthFigures> {
   return {
     activityGroups: await listActivityGroups(db, month, today),
-    earned: await selectLedgerTotal(db, getDayStart(month))
-      .where('createdAt', '<', getDayStart(getMonthFirstDate(month, 1)))
-      .where('kind', 'in', LEDGER_KINDS_BY_FILTER.earned)
-      .executeTakeFirstOrThrow(),
+    earned: await sumWalkerTotals(
+      db,
+      selectWalkerTotals(db, getDayStart(month))
+        .where('createdAt', '<', getDayStart(getMonthFirstDate(month, 1)))
+        .where('kind', 'in', LEDGER_KINDS_BY_FILTER.earned),
+    ),
   };
 }

@@ -8,7 +8,11 @@ import {
 import {sql} from 'kysely';
 import type {Database} from '../../../db/database';
 import {buildJapanDateSql} from '../../../db/japanDate';
-import {selectLedgerTotal, type PointTotal} from './monthFigures';
+import {
+  selectWalkerTotals,
+  sumWalkerTotals,
+  type PointTotal,
+} from './monthFigures';
 
 export interface TakeUp {
   title: string;
@@ -98,10 +102,12 @@ export async function computeYearFigures(
     'month', least(${buildJapanDateSql('createdAt')}, ${getFiscalYearLastDate(fiscalYear)})::timestamp
   )::date`;
   const donations = selectDonationTotal(db, fiscalYear);
-  const expiry = await selectLedgerTotal(db, nextYearStart)
-    .where('fiscalYear', '=', fiscalYear)
-    .where('kind', '=', 'expiry')
-    .executeTakeFirstOrThrow();
+  const expiry = await sumWalkerTotals(
+    db,
+    selectWalkerTotals(db, nextYearStart)
+      .where('fiscalYear', '=', fiscalYear)
+      .where('kind', '=', 'expiry'),
+  );
   return {
     donated: await donations.executeTakeFirstOrThrow(),
     expired: {...expiry, points: Math.abs(expiry.points)},
