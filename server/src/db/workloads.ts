@@ -28,6 +28,8 @@ const TCP_KEEP_ALIVE_DELAY_MS = 10_000;
 // Makes PostgreSQL release an unreachable server's session locks in a minute instead of two hours.
 const DATABASE_KEEP_ALIVE_OPTIONS =
   '-c tcp_keepalives_idle=30 -c tcp_keepalives_interval=10 -c tcp_keepalives_count=3';
+// Compiling costs a staff list 0.3 s at a million walkers, and speeds up nothing.
+const PLANNER_OPTIONS = '-c jit=off';
 
 /** One pool per workload, so that slow staff queries and jobs never take the walkers' connections. */
 export function openWorkloadDatabases(
@@ -45,7 +47,7 @@ export function openWorkloadDatabases(
       idle_in_transaction_session_timeout: limits.statementTimeoutMs,
       keepAlive: true,
       keepAliveInitialDelayMillis: TCP_KEEP_ALIVE_DELAY_MS,
-      options: DATABASE_KEEP_ALIVE_OPTIONS,
+      options: `${DATABASE_KEEP_ALIVE_OPTIONS} ${PLANNER_OPTIONS}`,
     });
   }
 
