@@ -5,7 +5,7 @@ import {
   type NoticeCursor,
   type NoticePage,
 } from '@michikusa/core/contract/notices';
-import {sql, type NotNull} from 'kysely';
+import {sql} from 'kysely';
 import type {ServerContext} from '../../context';
 import {requireFound} from '../../http/requireFound';
 
@@ -16,25 +16,27 @@ export function selectPublishedNotices(
   {db, clock}: ServerContext,
   walkerId: string,
 ) {
+  const addressedNotices = sql<{
+    id: string;
+    publishAt: Date;
+  }>`list_addressed_notices(${walkerId})`;
   return db
-    .selectFrom('notices')
-    .where('publishAt', '<=', clock.now())
-    .where(
-      sql<boolean>`id in (select id from list_addressed_notices(${walkerId}))`,
-    );
+    .selectFrom(addressedNotices.as('addressed'))
+    .where('addressed.publishAt', '<=', clock.now());
 }
 
 /** Notices from before the account was created count as read. */
 function buildReadCondition(walkerId: string) {
   return sql<boolean>`(
-    publish_at < (select created_at from walkers where walkers.id = ${walkerId})
-    or exists (select from notice_reads where walker_id = ${walkerId} and notice_id = notices.id)
+    addressed.publish_at < (select created_at from walkers where walkers.id = ${walkerId})
+    or exists (select from notice_reads where walker_id = ${walkerId} and notice_id = addressed.id)
   )`;
 }
 
 function selectNoticeFields(context: ServerContext, walkerId: string) {
   return selectPublishedNotices(context, walkerId)
-    .select(['id', 'title', 'imageId', 'publishAt'])
+    .innerJoin('notices', 'notices.id', 'addressed.id')
+    .select(['addressed.id', 'title', 'imageId', 'addressed.publishAt'])
     .select(
       sql<
         string | null
@@ -42,8 +44,7 @@ function selectNoticeFields(context: ServerContext, walkerId: string) {
         'schoolName',
       ),
     )
-    .select(buildReadCondition(walkerId).as('isRead'))
-    .$narrowType<{publishAt: NotNull}>();
+    .select(buildReadCondition(walkerId).as('isRead'));
 }
 
 interface NoticeRow {
@@ -76,7 +77,7 @@ export async function listNotices(
   {beforeTime, beforeId}: NoticeCursor,
 ): Promise<NoticePage> {
   const isBeforeCursor = beforeTime
-    ? sql<boolean>`(publish_at, id) < (${new Date(beforeTime)}, ${beforeId})`
+    ? sql<boolean>`(addressed.publish_at, addressed.id) < (${new Date(beforeTime)}, ${beforeId})`
     : sql<boolean>`true`;
   const rows = await selectNoticeFields(context, walkerId)
     .select(sql<string>`left(body, ${EXCERPT_LENGTH})`.as('excerpt'))
@@ -109,7 +110,7 @@ export async function getNotice(
 ): Promise<Notice> {
   const row = await selectNoticeFields(context, walkerId)
     .select('body')
-    .where('id', '=', noticeId)
+    .where('addressed.id', '=', noticeId)
     .executeTakeFirst();
   return toNoticeFields(requireFound(row, `Notice ${noticeId}`));
 }
