@@ -9,6 +9,7 @@ import {ThemedStatusBar} from './src/components/layout/ThemedStatusBar';
 import {AppNavigator} from './src/navigation/AppNavigator';
 import type {RuntimeLoader} from './src/runtime/appRuntime';
 import {RuntimeProvider} from './src/runtime/RuntimeProvider';
+import {ThemeProvider} from './src/runtime/ThemeProvider';
 import {RecoveryBoundary} from './src/screens/system/RecoveryBoundary';
 import {SupportGate} from './src/screens/system/SupportGate';
 
@@ -16,15 +17,17 @@ export default function App({loadRuntime}: {loadRuntime: RuntimeLoader}) {
   return (
     <GestureHandlerRootView>
       <SafeAreaProvider initialMetrics={initialWindowMetrics}>
-        <ThemedStatusBar />
-        <RecoveryBoundary>
-          <RuntimeProvider loadRuntime={loadRuntime}>
-            <SupportGate>
-              <AppNavigator />
-            </SupportGate>
-            <ToastHost />
-          </RuntimeProvider>
-        </RecoveryBoundary>
+        <ThemeProvider>
+          <ThemedStatusBar />
+          <RecoveryBoundary>
+            <RuntimeProvider loadRuntime={loadRuntime}>
+              <SupportGate>
+                <AppNavigator />
+              </SupportGate>
+              <ToastHost />
+            </RuntimeProvider>
+          </RecoveryBoundary>
+        </ThemeProvider>
       </SafeAreaProvider>
     </GestureHandlerRootView>
   );

@@ -1,4 +1,5 @@
 import type {Icon} from 'iconsax-react-nativejs';
+import {memo} from 'react';
 import {View} from 'react-native';
 import type {Tone} from '../constants/theme';
 import {useTheme} from '../utils/hooks/common/useTheme';
@@ -11,7 +12,7 @@ interface AppIconProps {
 }
 
 /** Decorative: the text or label beside an icon carries its meaning. */
-export function AppIcon({
+export const AppIcon = memo(function AppIcon({
   icon: Glyph,
   tone = 'primary',
   size = 24,
@@ -27,4 +28,4 @@ export function AppIcon({
       />
     </View>
   );
-}
+});

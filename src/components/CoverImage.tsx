@@ -1,5 +1,6 @@
 import type {Hue} from '@michikusa/core/brand/palette';
 import type {Icon} from 'iconsax-react-nativejs';
+import {memo} from 'react';
 import {Image, StyleSheet, View} from 'react-native';
 import {TINT_CLASSES} from '../constants/theme';
 import {useRuntime} from '../utils/hooks/common/useRuntime';
@@ -16,7 +17,7 @@ interface CoverImageProps {
   className?: string;
 }
 
-export function CoverImage({
+export const CoverImage = memo(function CoverImage({
   imageUrl,
   icon,
   hue,
@@ -39,4 +40,4 @@ export function CoverImage({
       )}
     </View>
   );
-}
+});

@@ -1,5 +1,6 @@
 import type {Hue} from '@michikusa/core/brand/palette';
 import type {Icon} from 'iconsax-react-nativejs';
+import {memo} from 'react';
 import {View} from 'react-native';
 import {TINT_CLASSES} from '../constants/theme';
 import {AppIcon} from './AppIcon';
@@ -10,7 +11,11 @@ interface IconDiscProps {
   size?: number;
 }
 
-export function IconDisc({icon, hue, size = 44}: IconDiscProps) {
+export const IconDisc = memo(function IconDisc({
+  icon,
+  hue,
+  size = 44,
+}: IconDiscProps) {
   return (
     <View
       className={`items-center justify-center rounded-full ${TINT_CLASSES[hue]}`}
@@ -19,4 +24,4 @@ export function IconDisc({icon, hue, size = 44}: IconDiscProps) {
       <AppIcon icon={icon} tone={hue} size={Math.round(size * 0.54)} isFilled />
     </View>
   );
-}
+});

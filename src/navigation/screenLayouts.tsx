@@ -1,5 +1,6 @@
 import {useIsFocused} from '@react-navigation/native';
 import {createContext, useDeferredValue, type PropsWithChildren} from 'react';
+import {Deferred} from '../components/layout/Deferred';
 
 /** `useIsFocused`, deferred. Navigation renders synchronously, whereas React slices a deferred render into short tasks. */
 export const DeferredFocusContext = createContext(true);
@@ -13,20 +14,15 @@ function DeferredFocusProvider({children}: PropsWithChildren) {
   );
 }
 
-/** Lets the tab bar respond before a tab's first render. */
-function DeferredMount({children}: PropsWithChildren) {
-  const isMounted = useDeferredValue(true, false);
-  return isMounted ? children : null;
-}
-
 export function renderScreenLayout({children}: PropsWithChildren) {
   return <DeferredFocusProvider>{children}</DeferredFocusProvider>;
 }
 
-export function renderTabLayout({children}: PropsWithChildren) {
+/** Lets the tab bar respond before a tab's first render. */
+export function renderDeferredLayout({children}: PropsWithChildren) {
   return (
     <DeferredFocusProvider>
-      <DeferredMount>{children}</DeferredMount>
+      <Deferred>{children}</Deferred>
     </DeferredFocusProvider>
   );
 }

@@ -1,5 +1,5 @@
 import {HUE_RAMPS, type Hue} from '@michikusa/core/brand/palette';
-import {useId} from 'react';
+import {memo, useId} from 'react';
 import {View} from 'react-native';
 import Svg, {Defs, RadialGradient, Rect, Stop} from 'react-native-svg';
 import {useTheme} from '../../utils/hooks/common/useTheme';
@@ -17,7 +17,7 @@ interface GlowProps {
 }
 
 /** A pastel gradient from one corner of its parent, drawn behind later siblings. */
-export function Glow({hue, origin = 'topRight'}: GlowProps) {
+export const Glow = memo(function Glow({hue, origin = 'topRight'}: GlowProps) {
   const gradientId = useId();
   const {isDark} = useTheme();
   const color = HUE_RAMPS[hue][500];
@@ -38,4 +38,4 @@ export function Glow({hue, origin = 'topRight'}: GlowProps) {
       </Svg>
     </View>
   );
-}
+});

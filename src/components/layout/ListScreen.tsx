@@ -1,4 +1,9 @@
-import {useMemo, type ReactElement, type ReactNode} from 'react';
+import {
+  useDeferredValue,
+  useMemo,
+  type ReactElement,
+  type ReactNode,
+} from 'react';
 import {FlatList, View} from 'react-native';
 import {ScreenFrame, type ScreenFrameProps} from './ScreenFrame';
 import {useScrollProps, type RefreshProps} from './useScrollProps';
@@ -11,6 +16,10 @@ interface ListScreenProps<Item> extends ScreenFrameProps, RefreshProps {
   children: ReactNode;
   listFooter?: ReactElement | null;
   onEndReached?: () => void;
+  /** Lower it where the first screen has room for few rows. */
+  initialRowCount?: number;
+  /** How many rows one task mounts. Short rows need more, to keep ahead of scrolling. */
+  rowsPerBatch?: number;
 }
 
 type RowProps<Item> = Pick<ListScreenProps<Item>, 'renderItem'> & {
@@ -18,9 +27,10 @@ type RowProps<Item> = Pick<ListScreenProps<Item>, 'renderItem'> & {
   index: number;
 };
 
-/** Keeps the mounted rows from rendering again whenever scrolling adds a batch. */
+/** A mounted row does not render when scrolling adds a batch, and follows its screen in a deferred render. */
 function MemoizedRow<Item>({item, index, renderItem}: RowProps<Item>) {
-  return useMemo(() => renderItem(item, index), [item, index, renderItem]);
+  const row = useMemo(() => renderItem(item, index), [item, index, renderItem]);
+  return useDeferredValue(row);
 }
 
 /** A `Screen` for lists that can be long: it renders only the rows near the viewport. */
@@ -31,24 +41,31 @@ export function ListScreen<Item>({
   children,
   listFooter,
   onEndReached,
+  initialRowCount = 10,
+  rowsPerBatch = 3,
   onRefresh,
   ...frameProps
 }: ListScreenProps<Item>) {
   const scrollProps = useScrollProps({onRefresh});
+  // The first rows mount after the content above them, in a render that React slices into short tasks.
+  const hasItems = Boolean(items?.length);
+  const areRowsPending = !useDeferredValue(hasItems, false) && hasItems;
   return (
     <ScreenFrame {...frameProps}>
       <FlatList
         {...scrollProps}
-        data={items}
+        data={areRowsPending ? undefined : items}
         keyExtractor={getItemKey}
         renderItem={({item, index}) => (
           <MemoizedRow item={item} index={index} renderItem={renderItem} />
         )}
         ListHeaderComponent={<View className="gap-4">{children}</View>}
-        ListFooterComponent={listFooter}
-        onEndReached={onEndReached}
-        windowSize={7}
-        maxToRenderPerBatch={3}
+        ListFooterComponent={areRowsPending ? null : listFooter}
+        onEndReached={areRowsPending ? undefined : onEndReached}
+        initialNumToRender={initialRowCount}
+        windowSize={5}
+        maxToRenderPerBatch={rowsPerBatch}
+        updateCellsBatchingPeriod={25}
       />
     </ScreenFrame>
   );

@@ -1,20 +1,32 @@
 import type {BottomTabBarProps} from '@react-navigation/bottom-tabs';
-import {useState} from 'react';
-import {useTranslation} from 'react-i18next';
-import {Pressable, View} from 'react-native';
-import {AppIcon} from '../../components/AppIcon';
-import {AppText} from '../../components/AppText';
+import {useCallback, useState} from 'react';
+import {View} from 'react-native';
 import {SlidingIndicator} from '../../components/layout/SlidingIndicator';
-import {TAB_ROLE} from '../../constants/accessibility';
 import {FLOATING_SHADOW} from '../../constants/theme';
+import {TabButton} from './TabButton';
 import {TABS} from './tabs';
 
 const BOTTOM_MARGIN = 12;
 
 export function FloatingTabBar({state, navigation, insets}: BottomTabBarProps) {
-  const {t} = useTranslation();
   const [rowWidth, setRowWidth] = useState(0);
   const tabWidth = rowWidth / TABS.length;
+  const [pressedName, setPressedName] = useState<string | null>(null);
+  const selectedIndex = pressedName
+    ? state.routeNames.indexOf(pressedName)
+    : state.index;
+
+  // Navigation renders synchronously, so the bar commits its response in a task before it.
+  const selectTab = useCallback(
+    (name: string) => {
+      setPressedName(name);
+      setTimeout(() => {
+        navigation.navigate(name);
+        setPressedName(null);
+      });
+    },
+    [navigation],
+  );
 
   return (
     <View
@@ -32,34 +44,19 @@ export function FloatingTabBar({state, navigation, insets}: BottomTabBarProps) {
         >
           {rowWidth > 0 && (
             <SlidingIndicator
-              offset={state.index * tabWidth}
+              offset={selectedIndex * tabWidth}
               width={tabWidth}
               className="flex-1 rounded-full bg-action dark:bg-action-dark"
             />
           )}
-          {TABS.map(({name, icon}, index) => {
-            const isSelected = index === state.index;
-            const tone = isSelected ? 'inverse' : 'secondary';
-            return (
-              <Pressable
-                key={name}
-                role={TAB_ROLE}
-                aria-selected={isSelected}
-                onPress={() => navigation.navigate(name)}
-                className="h-14 flex-1 items-center justify-center gap-0.5 active:opacity-60"
-              >
-                <AppIcon
-                  icon={icon}
-                  tone={tone}
-                  size={22}
-                  isFilled={isSelected}
-                />
-                <AppText variant="micro" tone={tone} numberOfLines={1}>
-                  {t(`common.tabs.${name}`)}
-                </AppText>
-              </Pressable>
-            );
-          })}
+          {TABS.map((tab, index) => (
+            <TabButton
+              key={tab.name}
+              tab={tab}
+              isSelected={index === selectedIndex}
+              onSelect={selectTab}
+            />
+          ))}
         </View>
       </View>
     </View>

@@ -3,7 +3,7 @@ import {
   type BottomTabBarProps,
 } from '@react-navigation/bottom-tabs';
 import {useNotificationLinks} from '../useNotificationLinks';
-import {renderTabLayout} from '../screenLayouts';
+import {renderDeferredLayout, renderScreenLayout} from '../screenLayouts';
 import {FloatingTabBar} from './FloatingTabBar';
 import {TABS, type TabParamList} from './tabs';
 
@@ -16,13 +16,15 @@ function renderTabBar(props: BottomTabBarProps) {
 export function TabNavigator() {
   useNotificationLinks();
   return (
-    <Tab.Navigator
-      tabBar={renderTabBar}
-      screenLayout={renderTabLayout}
-      screenOptions={{headerShown: false}}
-    >
+    <Tab.Navigator tabBar={renderTabBar} screenOptions={{headerShown: false}}>
       {TABS.map(({name, component}) => (
-        <Tab.Screen key={name} name={name} component={component} />
+        <Tab.Screen
+          key={name}
+          name={name}
+          component={component}
+          // Home is the launch's first frame, and defers its own lower half.
+          layout={name === 'Home' ? renderScreenLayout : renderDeferredLayout}
+        />
       ))}
     </Tab.Navigator>
   );

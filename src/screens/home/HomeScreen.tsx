@@ -1,5 +1,6 @@
 import {useTranslation} from 'react-i18next';
 import {QueryView} from '../../components/feedback/QueryView';
+import {Deferred} from '../../components/layout/Deferred';
 import {MainHeader} from '../../components/layout/MainHeader';
 import {Screen} from '../../components/layout/Screen';
 import {useHome} from '../../utils/hooks/home/useHome';
@@ -26,8 +27,10 @@ export function HomeScreen() {
       <QueryView query={homeQuery}>
         {home => <HomeFigures home={home} />}
       </QueryView>
-      <SurveyInvitation />
-      <HomeWalkShelves />
+      <Deferred>
+        <SurveyInvitation />
+        <HomeWalkShelves />
+      </Deferred>
     </Screen>
   );
 }

@@ -1,3 +1,4 @@
+import {getFiscalYear} from '@michikusa/core/rules/calendar';
 import Lovely from 'iconsax-react-nativejs/dist/esm/Lovely';
 import {useState} from 'react';
 import {useTranslation} from 'react-i18next';
@@ -11,6 +12,7 @@ import {TopTabs} from '../../components/TopTabs';
 import {useAppNavigation} from '../../navigation/useAppNavigation';
 import {refreshQueries} from '../../runtime/queryClient';
 import {useRuntime} from '../../utils/hooks/common/useRuntime';
+import {useToday} from '../../utils/hooks/common/useToday';
 import {useDonationHistory} from '../../utils/hooks/impact/useDonationHistory';
 import {useGivingYears} from '../../utils/hooks/impact/useGivingYears';
 import {DonationCard} from './components/DonationCard';
@@ -26,7 +28,11 @@ export function MyGivingScreen() {
   const year =
     years.find(({fiscalYear}) => String(fiscalYear) === selectedTab) ??
     years[0];
-  const historyQuery = useDonationHistory(year?.fiscalYear);
+  const currentFiscalYear = getFiscalYear(useToday());
+  // The newest year is usually the current one, so its donations load in parallel with the years.
+  const historyQuery = useDonationHistory(
+    yearsQuery.data ? year?.fiscalYear : currentFiscalYear,
+  );
 
   return (
     <ListScreen
@@ -37,6 +43,7 @@ export function MyGivingScreen() {
       renderItem={donation => (
         <DonationCard donation={donation} isSettled={year?.isSettled} />
       )}
+      initialRowCount={2}
       onRefresh={() => refreshQueries(queryClient)}
       listFooter={
         historyQuery.hasNextPage ? (

@@ -7,6 +7,7 @@ import Setting2 from 'iconsax-react-nativejs/dist/esm/Setting2';
 import {useTranslation} from 'react-i18next';
 import {Card} from '../../components/cards/Card';
 import {ListRow} from '../../components/cards/ListRow';
+import {QueryView} from '../../components/feedback/QueryView';
 import {MainHeader} from '../../components/layout/MainHeader';
 import {Screen} from '../../components/layout/Screen';
 import {useAppNavigation} from '../../navigation/useAppNavigation';
@@ -17,11 +18,17 @@ import {TermsUpdateCard} from './components/TermsUpdateCard';
 export function MeScreen() {
   const {t} = useTranslation();
   const {navigate} = useAppNavigation();
-  const account = useAccount().data;
+  const accountQuery = useAccount();
   return (
     <Screen hue="sky" header={<MainHeader title={t('settings.me.title')} />}>
-      {account && <ProfileCard account={account} />}
-      {account && <TermsUpdateCard account={account} />}
+      <QueryView query={accountQuery}>
+        {account => (
+          <>
+            <ProfileCard account={account} />
+            <TermsUpdateCard account={account} />
+          </>
+        )}
+      </QueryView>
       <Card className="gap-4">
         <ListRow
           icon={Chart}

@@ -5,7 +5,7 @@ import {
   type RankingScope,
 } from '@michikusa/core/contract/rankings';
 import type {RankingPeriod} from '@michikusa/core/rules/rankings';
-import {useState} from 'react';
+import {useCallback, useState} from 'react';
 import {useTranslation} from 'react-i18next';
 import {QueryView} from '../../components/feedback/QueryView';
 import {ListScreen} from '../../components/layout/ListScreen';
@@ -32,24 +32,27 @@ export function RankingScreen() {
   const query = useRanking({scope, period});
   const closeSheet = () => setSelection(null);
 
-  function renderEntry(entry: RankingEntry) {
-    const {id, name, isOwn} = entry;
-    const subject = scope === 'group' ? 'group' : 'walker';
-    const isOwnNickname = isOwn && subject === 'walker';
-    // Staff name the companies themselves.
-    const isReportable =
-      id !== null && name !== null && !isOwnNickname && scope !== 'company';
-    return (
-      <LeaderRow
-        entry={entry}
-        onPress={
-          isReportable
-            ? () => setSelection({name, report: {subject, id}})
-            : undefined
-        }
-      />
-    );
-  }
+  const renderEntry = useCallback(
+    (entry: RankingEntry) => {
+      const {id, name, isOwn} = entry;
+      const subject = scope === 'group' ? 'group' : 'walker';
+      const isOwnNickname = isOwn && subject === 'walker';
+      // Staff name the companies themselves.
+      const isReportable =
+        id !== null && name !== null && !isOwnNickname && scope !== 'company';
+      return (
+        <LeaderRow
+          entry={entry}
+          onPress={
+            isReportable
+              ? () => setSelection({name, report: {subject, id}})
+              : undefined
+          }
+        />
+      );
+    },
+    [scope],
+  );
 
   return (
     <>
@@ -57,8 +60,10 @@ export function RankingScreen() {
         hue="yellow"
         header={<MainHeader title={t('ranking.title')} />}
         items={query.data?.entries}
-        getItemKey={(entry, index) => entry.id ?? String(index)}
+        // Rows have no state, so another scope or period updates them instead of mounting new ones.
+        getItemKey={(_entry, index) => String(index)}
         renderItem={renderEntry}
+        rowsPerBatch={5}
         onRefresh={() => refreshQueries(queryClient)}
       >
         <TopTabs

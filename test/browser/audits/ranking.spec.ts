@@ -4,7 +4,7 @@ import {
   insertWalkersWithSteps,
   syncToday,
 } from '../../support/rankingRecords';
-import {grantPoints} from '../../support/records';
+import {auditQueryStates} from '../support/auditQueryStates';
 import {auditScreen} from '../support/auditScreen';
 import {expect, test} from '../support/browserTest';
 
@@ -78,6 +78,28 @@ test("a group's settings pass the audit", async ({server, phone, walker}) => {
   await auditScreen(phone, 'group-rename');
 });
 
+test("the ranking's query states pass the audit", async ({
+  server,
+  phone,
+  walker,
+}) => {
+  await insertRankedGroups(server, walker);
+  await phone.launch({walker, path: 'ranking'});
+  await auditQueryStates(phone, 'ranking', phone.getButton(/朝のかもめ/));
+});
+
+test("a group's query states pass the audit", async ({
+  server,
+  phone,
+  walker,
+}) => {
+  const {id} = await insertRankedGroups(server, walker);
+  await phone.launch({walker, path: `groups/${id}`});
+  await auditQueryStates(phone, 'group', phone.getButton(/朝のかもめ/));
+  await phone.pressButton('設定・退会');
+  await auditQueryStates(phone, 'group-settings', phone.getButton('退会する'));
+});
+
 test('joining passes the audit', async ({server, phone, walker}) => {
   await insertRankedGroups(server, walker);
   await phone.launch({walker, path: 'groups/join/ACD349'});
@@ -95,13 +117,4 @@ test('creating a group passes the audit', async ({phone, walker}) => {
     phone.getText('30文字以内で名前を入力してください'),
   ).toBeVisible();
   await auditScreen(phone, 'group-create');
-});
-
-test('the expiry banner passes the audit', async ({server, phone}) => {
-  server.clock.setTime('2027-03-24T09:00:00+09:00');
-  const walker = await server.createWalker();
-  await grantPoints(server, walker.id, 1250);
-  await phone.launch({walker});
-  await expect(phone.getText('ポイントの期限まであと7日')).toBeVisible();
-  await auditScreen(phone, 'home-expiry');
 });

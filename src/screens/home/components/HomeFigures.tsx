@@ -1,3 +1,5 @@
+import {memo} from 'react';
+import {Deferred} from '../../../components/layout/Deferred';
 import {useCurrentActivity} from '../../../utils/hooks/home/useCurrentActivity';
 import type {CachedHome} from '../../../utils/hooks/home/useHome';
 import {SyncNotices} from '../../records/components/SyncNotices';
@@ -7,7 +9,11 @@ import {ConnectHealthCard} from './ConnectHealthCard';
 import {ExpiryBanner} from './ExpiryBanner';
 import {TodayCard} from './TodayCard';
 
-export function HomeFigures({home}: {home: CachedHome}) {
+export const HomeFigures = memo(function HomeFigures({
+  home,
+}: {
+  home: CachedHome;
+}) {
   const activity = useCurrentActivity(home);
   return (
     <>
@@ -20,7 +26,9 @@ export function HomeFigures({home}: {home: CachedHome}) {
       <SyncNotices />
       <TodayCard activity={activity} dailyGoal={home.dailyGoal} />
       <BalanceStrip summary={home} date={activity.date} />
-      <ActivityTiles activity={activity} />
+      <Deferred>
+        <ActivityTiles activity={activity} />
+      </Deferred>
     </>
   );
-}
+});

@@ -1,6 +1,7 @@
 import type {GivingYear} from '@michikusa/core/contract/impact';
 import Buildings2 from 'iconsax-react-nativejs/dist/esm/Buildings2';
 import Teacher from 'iconsax-react-nativejs/dist/esm/Teacher';
+import {memo} from 'react';
 import {useTranslation} from 'react-i18next';
 import {View} from 'react-native';
 import {AppText} from '../../../components/AppText';
@@ -51,7 +52,11 @@ function RecipientRow({
   );
 }
 
-export function GivingSummary({year}: {year: GivingYear}) {
+export const GivingSummary = memo(function GivingSummary({
+  year,
+}: {
+  year: GivingYear;
+}) {
   const {t} = useTranslation();
   const {fiscalYear, points, yen} = year;
   const state = year.isSettled ? 'settled' : 'estimated';
@@ -98,4 +103,4 @@ export function GivingSummary({year}: {year: GivingYear}) {
       )}
     </>
   );
-}
+});

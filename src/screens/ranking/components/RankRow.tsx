@@ -41,32 +41,26 @@ export function RankRow({
   const content = (
     <>
       <RankBadge rank={rank} />
-      <View className="flex-1">
-        <View
-          className={
-            isStacked
-              ? ''
-              : 'flex-row flex-wrap items-center justify-between gap-x-3'
-          }
+      <View className="flex-1 flex-row flex-wrap items-center justify-between gap-x-3">
+        <AppText
+          variant="strong"
+          tone={entry.name === null ? 'secondary' : 'primary'}
+          className={isStacked ? 'w-full' : 'max-w-full'}
         >
-          <AppText
-            variant="strong"
-            tone={entry.name === null ? 'secondary' : 'primary'}
-            className="max-w-full"
-          >
-            {name}
-          </AppText>
-          <AppText className="max-w-full">{stepsText}</AppText>
-        </View>
+          {name}
+        </AppText>
+        <AppText className="max-w-full">{stepsText}</AppText>
         {note !== '' && (
-          <AppText variant="caption" tone="secondary">
+          <AppText variant="caption" tone="secondary" className="w-full">
             {note}
           </AppText>
         )}
       </View>
-      <View className="w-5">
-        {onPress && <AppIcon icon={More} tone="secondary" size={20} />}
-      </View>
+      {onPress ? (
+        <AppIcon icon={More} tone="secondary" size={20} />
+      ) : (
+        <View className="w-5" />
+      )}
     </>
   );
 

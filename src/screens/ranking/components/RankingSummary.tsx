@@ -5,6 +5,7 @@ import {
 } from '@michikusa/core/contract/rankings';
 import Clock from 'iconsax-react-nativejs/dist/esm/Clock';
 import Cup from 'iconsax-react-nativejs/dist/esm/Cup';
+import {memo} from 'react';
 import {useTranslation} from 'react-i18next';
 import {StateMessage} from '../../../components/feedback/StateMessage';
 import {useSegmentName} from '../../../utils/hooks/rankings/useSegmentName';
@@ -18,7 +19,10 @@ interface RankingSummaryProps {
 }
 
 /** Everything above a ranking's rows, with the walker's own rank first. */
-export function RankingSummary({scope, ranking}: RankingSummaryProps) {
+export const RankingSummary = memo(function RankingSummary({
+  scope,
+  ranking,
+}: RankingSummaryProps) {
   const {t} = useTranslation();
   const segment = useSegmentName(scope, ranking);
   const emptyReason = ranking.computedAt === null ? 'pending' : 'empty';
@@ -40,4 +44,4 @@ export function RankingSummary({scope, ranking}: RankingSummaryProps) {
       )}
     </>
   );
-}
+});

@@ -1,6 +1,8 @@
-import {useColorScheme} from 'nativewind';
+import {createContext, useContext} from 'react';
 import {THEMES, type Theme} from '../../../constants/theme';
 
+export const ThemeContext = createContext(THEMES.light);
+
 export function useTheme(): Theme {
-  return useColorScheme().colorScheme === 'dark' ? THEMES.dark : THEMES.light;
+  return useContext(ThemeContext);
 }
