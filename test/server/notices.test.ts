@@ -1,6 +1,6 @@
 import {expect} from 'vitest';
 import {TEST_NOW} from '../fakes/manualClock';
-import {startRequests} from '../support/concurrency';
+import {lockRows, startRequests} from '../support/concurrency';
 import {insertNotice} from '../support/noticeRecords';
 import {PUBLISHED_AT} from '../support/records';
 import {test} from '../support/serverTest';
@@ -102,4 +102,19 @@ test('a notice from before the account was created is listed as read', async ({
     unreadCount: 0,
   });
   expect((await walker.api.home.getHome()).unreadNoticeCount).toBe(0);
+});
+
+test('marking a notice that staff are deleting succeeds without effect', async ({
+  server,
+  walker,
+}) => {
+  const {id} = await insertNotice(server.db);
+  const deletion = await lockRows(server.databaseUrl, 'notices');
+  await deletion.runQuery('delete from notices');
+
+  const request = walker.api.notices.markNoticeRead({params: {id}});
+  await deletion.waitForBlockedQuery();
+  await deletion.commit();
+
+  expect(await request).toEqual({});
 });

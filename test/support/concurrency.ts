@@ -43,6 +43,8 @@ export async function lockRows(databaseUrl, table) {
         await listBlockedProcessIds(),
       ]);
     },
+    commit: () => client.query('commit'),
+    runQuery: statement => client.query(statement),
     release: () => client.query('rollback'),
   };
 }

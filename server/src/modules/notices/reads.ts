@@ -15,9 +15,10 @@ async function insertReads(
       .columns(['walkerId', 'noticeId'])
       .expression(
         notices
-          .select([sql`${walkerId}::uuid`.as('walkerId'), 'id'])
+          .innerJoin('notices', 'notices.id', 'addressed.id')
+          .select([sql`${walkerId}::uuid`.as('walkerId'), 'notices.id'])
           // The lock skips a notice that staff are deleting, which would violate the foreign key.
-          .forKeyShare(),
+          .forKeyShare('notices'),
       )
       .onConflict(conflict => conflict.doNothing())
       .execute();
@@ -31,7 +32,7 @@ export function markNoticeRead(
   noticeId: string,
 ): Promise<void> {
   const notices = selectPublishedNotices(context, walkerId).where(
-    'id',
+    'addressed.id',
     '=',
     noticeId,
   );
@@ -47,7 +48,7 @@ export function markAllNoticesRead(
     context,
     walkerId,
     selectPublishedNotices(context, walkerId).where(
-      'publishAt',
+      'addressed.publishAt',
       '<=',
       publishedUntil,
     ),
