@@ -39,6 +39,11 @@ textarea {
   outline: none;
 }
 
+/* react-native-web ignores `thumbColor` while a switch is on. */
+div:has(+ input[role='switch']) {
+  background-color: white !important;
+}
+
 #dev-panel {
   font:
     13px/1.5 'BIZUDPGothic-Regular',

@@ -127,6 +127,15 @@ test('new terms ask for consent again and record their version', async ({
     .toMatchObject({profile: {termsVersion: 2}});
 });
 
+test('Settings shows a mobile number in its domestic form', async ({
+  phone,
+  server,
+}) => {
+  const walker = await server.createWalker({contact: '+819012345678'});
+  await phone.launch({walker, path: 'settings'});
+  await expect(phone.getText('090-1234-5678')).toBeVisible();
+});
+
 test('Settings changes the language', async ({phone, page, walker}) => {
   await phone.launch({walker, path: 'settings'});
   await phone.pressButton(/Language/);

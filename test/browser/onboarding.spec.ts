@@ -1,5 +1,6 @@
 import {TOKEN_KEY} from '../../dev/app/storageKeys';
 import {TEST_TODAY} from '../fakes/manualClock';
+import {applyVariant, VARIANTS} from './support/auditScreen';
 import {expect, test} from './support/browserTest';
 import {
   answerPermissionPrompts,
@@ -69,6 +70,16 @@ test('an expired code is refused with what to do next', async ({
   await expect(page.getByRole('alert')).toContainText(
     'コードを送り直してください',
   );
+});
+
+test('with large text, the error of a pinned action scrolls into view', async ({
+  phone,
+  page,
+}) => {
+  await phone.launch({network: 'offline'});
+  await applyVariant(phone, VARIANTS.largeText);
+  await requestCode(phone, 'new@example.com');
+  await expect(page.getByRole('alert')).toBeInViewport({ratio: 0.5});
 });
 
 test('Welcome switches to English and remembers it', async ({phone, page}) => {

@@ -2,6 +2,7 @@ import {screen} from '@testing-library/react-native';
 import {createDonationRequest} from '../../src/services/spendingRequests';
 import {loadAppStores} from '../../src/store/appStores';
 import {i18n} from '../../src/utils/i18n';
+import {ALL_ROUTES} from '../fakes/api/fakeApi';
 import {FAKE_WALKER_ID} from '../fakes/api/fixtures';
 import {skipPermissionPrompts} from './support/signInSteps';
 import {
@@ -26,6 +27,18 @@ test('the goal is changed without leaving Settings', async () => {
   await pressControl('radio', '6,000');
   await pressButton('保存する');
   expect(await screen.findByText('6,000歩')).toBeOnTheScreen();
+});
+
+test('one retry reloads every failed query of the screen', async () => {
+  const phone = await createSignedInPhone();
+  phone.server.failRequests(ALL_ROUTES);
+  await phone.launchApp('share');
+  await screen.findByText(i18n.t('common.loadFailed'));
+  phone.server.clearConditions();
+  await pressButton(i18n.t('common.retry'));
+  expect(
+    await screen.findByText(i18n.t('settings.share.preview')),
+  ).toBeOnTheScreen();
 });
 
 test('a language chosen on Welcome reaches the server after a transfer', async () => {

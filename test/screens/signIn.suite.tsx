@@ -7,6 +7,7 @@ import {
   createSignedInPhone,
   fillField,
   findButton,
+  pressButton,
 } from './support/testPhone';
 
 async function requestCode(phone) {
@@ -22,10 +23,33 @@ test('the right code stores the token and opens the permission prompts', async (
   expect(phone.tokenStore.token).toBe(FAKE_TOKEN);
 });
 
-test('an account without a profile continues to the profile form', async () => {
-  await requestCode(createPhone({profile: null}));
-  await fillField('確認コード', FAKE_SIGN_IN_CODE);
-  expect(await screen.findByText('プロフィールの登録')).toBeOnTheScreen();
+describe('an account without a profile', () => {
+  beforeEach(async () => {
+    await requestCode(createPhone({profile: null}));
+    await fillField('確認コード', FAKE_SIGN_IN_CODE);
+  });
+
+  test('continues to the profile form', async () => {
+    expect(await screen.findByText('プロフィールの登録')).toBeOnTheScreen();
+  });
+
+  test('gets the Gregorian year for a birth year typed as an era year', async () => {
+    await fillField('生まれた年（西暦）', '２９');
+    await pressButton('次へ');
+    expect(await screen.findByText(/昭和29年は 1954/)).toBeOnTheScreen();
+  });
+
+  test('can return to sign-in to use an earlier contact', async () => {
+    await pressButton('登録済みの方へ');
+    await pressButton('ログインし直す');
+    expect(await findButton('はじめる・ログイン')).toBeOnTheScreen();
+  });
+});
+
+test("the city's contact details are available before sign-in", async () => {
+  await requestCode(createPhone());
+  await pressButton('お困りのときは');
+  expect(await screen.findByText('健康推進課')).toBeOnTheScreen();
 });
 
 test('a wrong code says what to do next', async () => {

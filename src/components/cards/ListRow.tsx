@@ -8,6 +8,7 @@ import {AppText} from '../AppText';
 import {IconDisc} from '../IconDisc';
 
 const ROW_CLASS = 'min-h-12 flex-row items-center gap-3';
+const WRAPPING_ROW_CLASS = 'flex-row flex-wrap items-center gap-x-3 gap-y-1';
 
 interface ListRowProps {
   title: string;
@@ -27,10 +28,11 @@ export function ListRow({
   trailing,
   onPress,
 }: ListRowProps) {
+  // With large text on a narrow phone the icon moves above the title, which gets the whole width.
   const content = (
-    <>
+    <View className={`flex-1 ${WRAPPING_ROW_CLASS}`}>
       {icon && <IconDisc icon={icon} hue={hue} />}
-      <View className="flex-1 flex-row flex-wrap items-center gap-x-3 gap-y-1">
+      <View className={`shrink grow basis-[6.5rem] ${WRAPPING_ROW_CLASS}`}>
         <View className="shrink grow basis-[6.5rem]">
           <AppText variant="strong">{title}</AppText>
           {subtitle !== undefined && (
@@ -43,7 +45,7 @@ export function ListRow({
           <View className="max-w-full">{trailing}</View>
         )}
       </View>
-    </>
+    </View>
   );
   if (!onPress) {
     return <View className={ROW_CLASS}>{content}</View>;

@@ -25,9 +25,9 @@ export function Banner({
 }: BannerProps) {
   return (
     <View className={`gap-3 rounded-2xl p-4 ${TINT_CLASSES[hue]}`}>
-      <View className="flex-row gap-3">
+      <View className="flex-row flex-wrap gap-x-3 gap-y-1">
         <AppIcon icon={icon} tone={hue} isFilled />
-        <View className="flex-1 gap-1">
+        <View className="shrink grow basis-[7.5rem] gap-1">
           {title !== undefined && <AppText variant="strong">{title}</AppText>}
           <AppText>{message}</AppText>
         </View>

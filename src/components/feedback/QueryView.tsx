@@ -1,8 +1,10 @@
-import type {UseQueryResult} from '@tanstack/react-query';
+import {useQueryClient, type UseQueryResult} from '@tanstack/react-query';
 import CloudCross from 'iconsax-react-nativejs/dist/esm/CloudCross';
+import SearchStatus from 'iconsax-react-nativejs/dist/esm/SearchStatus';
 import type {ReactNode} from 'react';
 import {useTranslation} from 'react-i18next';
 import {View} from 'react-native';
+import {getErrorCode} from '../../services/apiErrors';
 import {translateError} from '../../utils/helpers/errorMessages';
 import {useDateFormat} from '../../utils/hooks/common/useDateFormat';
 import {AppText} from '../AppText';
@@ -32,15 +34,37 @@ export function QueryView<Data>({
   const {t} = useTranslation();
   const {formatDateTime} = useDateFormat();
   const {data, error, isFetching, dataUpdatedAt} = query;
+  const queryClient = useQueryClient();
+
+  // An outage also fails the screen's other queries, which have no retry button of their own.
+  function retryQueries() {
+    query.refetch();
+    void queryClient.refetchQueries({
+      type: 'active',
+      fetchStatus: 'idle',
+      predicate: ({state}) => state.status === 'error',
+    });
+  }
+
   const retryButton = (
     <PillButton
       variant="outline"
       label={t('common.retry')}
       isBusy={isFetching}
-      onPress={() => query.refetch()}
+      onPress={retryQueries}
     />
   );
 
+  if (data === undefined && getErrorCode(error) === 'not_found') {
+    return (
+      <StateMessage
+        icon={SearchStatus}
+        hue="sky"
+        title={t('common.notAvailable')}
+        message={translateError(error)}
+      />
+    );
+  }
   if (data === undefined && error) {
     return (
       <StateMessage

@@ -98,7 +98,11 @@ export function Sheet({
                 style={{paddingBottom: insets.bottom + BOTTOM_PADDING}}
               >
                 <View className="flex-row items-center gap-3">
-                  <AppText variant="heading" role="heading" className="flex-1">
+                  <AppText
+                    variant="heading"
+                    role="heading"
+                    className="min-w-0 flex-1"
+                  >
                     {title}
                   </AppText>
                   <RoundButton

@@ -3,11 +3,11 @@ import {
   SIGN_IN_CODE_LIFETIME_MINUTES,
 } from '@michikusa/core/contract/signIn';
 import ShieldTick from 'iconsax-react-nativejs/dist/esm/ShieldTick';
-import {useState} from 'react';
+import {useRef, useState} from 'react';
 import {useTranslation} from 'react-i18next';
-import {AppText} from '../../components/AppText';
+import type {ScrollView} from 'react-native';
 import {PillButton} from '../../components/buttons/PillButton';
-import {ErrorBanner} from '../../components/feedback/ErrorBanner';
+import {ScreenErrorBanner} from '../../components/feedback/ScreenErrorBanner';
 import {announceError, announceSuccess} from '../../components/feedback/toast';
 import {CodeEntry} from '../../components/form/CodeEntry';
 import {InnerHeader} from '../../components/layout/InnerHeader';
@@ -18,11 +18,13 @@ import {getErrorCode} from '../../services/apiErrors';
 import {useCountdown} from '../../utils/hooks/common/useCountdown';
 import {useCodeRequest} from '../../utils/hooks/signIn/useCodeRequest';
 import {useSignIn} from '../../utils/hooks/signIn/useSignIn';
+import {SignInHelp} from './components/SignInHelp';
 
 const RESEND_DELAY_SECONDS = 30;
 
 export function SignInCodeScreen({route}: ScreenProps<'SignInCode'>) {
   const {t} = useTranslation();
+  const scrollRef = useRef<ScrollView>(null);
   const {contact} = route.params;
   const [code, setCode] = useState('');
   const signIn = useSignIn(contact);
@@ -50,6 +52,7 @@ export function SignInCodeScreen({route}: ScreenProps<'SignInCode'>) {
     <Screen
       hue="lime"
       header={<InnerHeader title={t('signIn.title')} />}
+      scrollRef={scrollRef}
       footer={
         <PillButton
           label={t('common.next')}
@@ -76,10 +79,7 @@ export function SignInCodeScreen({route}: ScreenProps<'SignInCode'>) {
         onComplete={signIn.mutate}
         isInvalid={getErrorCode(signIn.error) === 'invalid_sign_in_code'}
       />
-      <ErrorBanner error={signIn.error} />
-      <AppText variant="caption" tone="secondary">
-        {t('signIn.code.help')}
-      </AppText>
+      <ScreenErrorBanner error={signIn.error} scrollRef={scrollRef} />
       <PillButton
         variant="tonal"
         label={
@@ -91,6 +91,7 @@ export function SignInCodeScreen({route}: ScreenProps<'SignInCode'>) {
         isBusy={codeRequest.isPending}
         onPress={resendCode}
       />
+      <SignInHelp />
     </Screen>
   );
 }

@@ -1,9 +1,11 @@
 import {zodResolver} from '@hookform/resolvers/zod';
 import Sms from 'iconsax-react-nativejs/dist/esm/Sms';
+import {useRef} from 'react';
 import {useForm} from 'react-hook-form';
 import {useTranslation} from 'react-i18next';
+import {View, type ScrollView} from 'react-native';
 import {PillButton} from '../../components/buttons/PillButton';
-import {ErrorBanner} from '../../components/feedback/ErrorBanner';
+import {ScreenErrorBanner} from '../../components/feedback/ScreenErrorBanner';
 import {FormField} from '../../components/form/FormField';
 import {InnerHeader} from '../../components/layout/InnerHeader';
 import {PageIntro} from '../../components/layout/PageIntro';
@@ -13,6 +15,7 @@ import {getErrorCode} from '../../services/apiErrors';
 import {useCity} from '../../utils/hooks/city/useCity';
 import {useCodeRequest} from '../../utils/hooks/signIn/useCodeRequest';
 import {signInFormSchema} from '../../utils/validation/signInForm';
+import {SignInHelp} from './components/SignInHelp';
 
 function isContactError(error: Error | null): boolean {
   return getErrorCode(error) === 'invalid_contact';
@@ -20,6 +23,7 @@ function isContactError(error: Error | null): boolean {
 
 export function SignInScreen() {
   const {t} = useTranslation();
+  const scrollRef = useRef<ScrollView>(null);
   const navigation = useAppNavigation();
   const contactKind = useCity().data?.isSmsOffered ? 'mailOrPhone' : 'mail';
   const codeRequest = useCodeRequest();
@@ -40,6 +44,7 @@ export function SignInScreen() {
     <Screen
       hue="lime"
       header={<InnerHeader title={t('signIn.title')} />}
+      scrollRef={scrollRef}
       footer={
         <PillButton
           label={t('signIn.sendCode')}
@@ -66,9 +71,20 @@ export function SignInScreen() {
         enterKeyHint="send"
         onSubmitEditing={() => submitContact()}
       />
-      <ErrorBanner
+      <ScreenErrorBanner
         error={isContactError(codeRequest.error) ? null : codeRequest.error}
+        scrollRef={scrollRef}
       />
+      <View>
+        <SignInHelp />
+        <PillButton
+          variant="text"
+          label={t('common.legal.privacy')}
+          onPress={() =>
+            navigation.navigate('LegalText', {document: 'privacy'})
+          }
+        />
+      </View>
     </Screen>
   );
 }

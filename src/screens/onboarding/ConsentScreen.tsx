@@ -1,8 +1,10 @@
 import ShieldTick from 'iconsax-react-nativejs/dist/esm/ShieldTick';
+import {useRef} from 'react';
 import {useTranslation} from 'react-i18next';
+import type {ScrollView} from 'react-native';
 import {PillButton} from '../../components/buttons/PillButton';
 import {Card} from '../../components/cards/Card';
-import {ErrorBanner} from '../../components/feedback/ErrorBanner';
+import {ScreenErrorBanner} from '../../components/feedback/ScreenErrorBanner';
 import {InnerHeader} from '../../components/layout/InnerHeader';
 import {PageIntro} from '../../components/layout/PageIntro';
 import {Screen} from '../../components/layout/Screen';
@@ -13,6 +15,7 @@ import {LegalLinks} from '../legal/LegalLinks';
 
 export function ConsentScreen({route}: ScreenProps<'Consent'>) {
   const {t} = useTranslation();
+  const scrollRef = useRef<ScrollView>(null);
   const city = useCity().data;
   const profileSave = useProfileSave();
 
@@ -30,6 +33,7 @@ export function ConsentScreen({route}: ScreenProps<'Consent'>) {
     <Screen
       hue="lime"
       header={<InnerHeader title={t('onboarding.consent.title')} />}
+      scrollRef={scrollRef}
       footer={footer}
     >
       <PageIntro
@@ -41,7 +45,7 @@ export function ConsentScreen({route}: ScreenProps<'Consent'>) {
       <Card>
         <LegalLinks />
       </Card>
-      <ErrorBanner error={profileSave.error} />
+      <ScreenErrorBanner error={profileSave.error} scrollRef={scrollRef} />
     </Screen>
   );
 }

@@ -7,14 +7,13 @@ import {Screen} from '../../components/layout/Screen';
 import {useAppNavigation} from '../../navigation/useAppNavigation';
 import {useCity} from '../../utils/hooks/city/useCity';
 import {useProfileForm} from '../../utils/hooks/profile/useProfileForm';
-import {useSignOut} from '../../utils/hooks/signIn/useSignOut';
+import {AccountSwitch} from './components/AccountSwitch';
 import {ProfileFields} from './components/ProfileFields';
 
 export function ProfileSetupScreen() {
   const {t} = useTranslation();
   const navigation = useAppNavigation();
   const cityQuery = useCity();
-  const signOut = useSignOut();
   const {control, handleSubmit, formState} = useProfileForm();
 
   const footer = (
@@ -41,15 +40,10 @@ export function ProfileSetupScreen() {
       }
       footer={footer}
     >
+      <AccountSwitch />
       <QueryView query={cityQuery}>
         {city => <ProfileFields control={control} city={city} />}
       </QueryView>
-      <PillButton
-        variant="text"
-        label={t('onboarding.switchAccount')}
-        isBusy={signOut.isPending}
-        onPress={signOut.mutate}
-      />
     </Screen>
   );
 }

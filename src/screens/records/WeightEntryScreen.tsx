@@ -6,14 +6,15 @@ import {
 } from '@michikusa/core/rules/body';
 import {addDays} from '@michikusa/core/rules/calendar';
 import Trash from 'iconsax-react-nativejs/dist/esm/Trash';
-import {useState} from 'react';
+import {useRef, useState} from 'react';
 import {useForm} from 'react-hook-form';
 import {useTranslation} from 'react-i18next';
+import type {ScrollView} from 'react-native';
 import {AppText} from '../../components/AppText';
 import {PillButton} from '../../components/buttons/PillButton';
 import {Card} from '../../components/cards/Card';
 import {Banner} from '../../components/feedback/Banner';
-import {ErrorBanner} from '../../components/feedback/ErrorBanner';
+import {ScreenErrorBanner} from '../../components/feedback/ScreenErrorBanner';
 import {announceSuccess} from '../../components/feedback/toast';
 import {DiscardGuard} from '../../components/form/DiscardGuard';
 import {FieldFrame} from '../../components/form/FieldFrame';
@@ -43,7 +44,7 @@ function BmiCard({
 }) {
   const {t} = useTranslation();
   const weightKg = weightFormSchema.shape.weightKg.safeParse(weightText).data;
-  const value = weightKg ? calculateBmi(weightKg, heightCm).toFixed(1) : '--.-';
+  const value = weightKg ? calculateBmi(weightKg, heightCm).toFixed(1) : '—';
   return (
     <Card className="gap-1">
       <FigureRow figures={[{label: t('records.weight.bmi'), value}]} />
@@ -56,6 +57,7 @@ function BmiCard({
 
 export function WeightEntryScreen({route}: ScreenProps<'WeightEntry'>) {
   const {t} = useTranslation();
+  const scrollRef = useRef<ScrollView>(null);
   const navigation = useAppNavigation();
   const {DatePicker} = useRuntime();
   const {formatDate} = useDateFormat();
@@ -96,15 +98,13 @@ export function WeightEntryScreen({route}: ScreenProps<'WeightEntry'>) {
           title={t(editedDate ? 'records.weight.edit' : 'records.weight.add')}
         />
       }
+      scrollRef={scrollRef}
       footer={
-        <>
-          <ErrorBanner error={weightChange.error} />
-          <PillButton
-            label={t('common.save')}
-            isBusy={weightChange.isPending}
-            onPress={handleSubmit(saveChange)}
-          />
-        </>
+        <PillButton
+          label={t('common.save')}
+          isBusy={weightChange.isPending}
+          onPress={handleSubmit(saveChange)}
+        />
       }
     >
       {editedDate ? (
@@ -132,6 +132,7 @@ export function WeightEntryScreen({route}: ScreenProps<'WeightEntry'>) {
         unit={t('records.weight.unit')}
         inputMode="decimal"
       />
+      <ScreenErrorBanner error={weightChange.error} scrollRef={scrollRef} />
       {!editedDate && replacedWeight !== undefined && weightChange.isIdle && (
         <Banner
           message={t('records.weight.replaces', {weight: replacedWeight})}

@@ -2,9 +2,8 @@ import Heart from 'iconsax-react-nativejs/dist/esm/Heart';
 import Trash from 'iconsax-react-nativejs/dist/esm/Trash';
 import {useState} from 'react';
 import {useTranslation} from 'react-i18next';
-import {AppText} from '../../components/AppText';
 import {PillButton} from '../../components/buttons/PillButton';
-import {Card} from '../../components/cards/Card';
+import {TextCard} from '../../components/cards/TextCard';
 import {Banner} from '../../components/feedback/Banner';
 import {InnerHeader} from '../../components/layout/InnerHeader';
 import {PageIntro} from '../../components/layout/PageIntro';
@@ -47,12 +46,11 @@ export function AccountDeletionScreen() {
         </Banner>
       )}
       {CONSEQUENCES.map(consequence => (
-        <Card key={consequence} className="gap-1">
-          <AppText variant="strong" role="heading">
-            {t(`settings.deletion.${consequence}.title`)}
-          </AppText>
-          <AppText>{t(`settings.deletion.${consequence}.message`)}</AppText>
-        </Card>
+        <TextCard
+          key={consequence}
+          title={t(`settings.deletion.${consequence}.title`)}
+          body={t(`settings.deletion.${consequence}.message`)}
+        />
       ))}
       <PillButton
         variant="destructive"
@@ -62,7 +60,7 @@ export function AccountDeletionScreen() {
       <ConfirmSheet
         isOpen={isConfirming}
         title={t('settings.deletion.question')}
-        message={t('settings.deletion.headline')}
+        message={t('settings.deletion.warning')}
         confirmLabel={t('settings.deletion.confirm')}
         isDestructive
         isBusy={deletion.isPending}

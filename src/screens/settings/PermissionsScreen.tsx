@@ -10,6 +10,7 @@ import {InnerHeader} from '../../components/layout/InnerHeader';
 import {Screen} from '../../components/layout/Screen';
 import {Tag} from '../../components/Tag';
 import {usePermissions} from '../../utils/hooks/account/usePermissions';
+import {useHealthConnection} from '../../utils/hooks/sync/useHealthConnection';
 
 const PERMISSION_ROWS = [
   {name: 'health', icon: Health, hue: 'green'},
@@ -20,6 +21,7 @@ const PERMISSION_ROWS = [
 export function PermissionsScreen() {
   const {t} = useTranslation();
   const permissions = usePermissions();
+  const healthAccess = useHealthConnection().access;
   return (
     <Screen
       hue="sky"
@@ -37,7 +39,9 @@ export function PermissionsScreen() {
           <Card key={name}>
             <ListRow icon={icon} hue={hue} title={title} trailing={status} />
             <AppText tone="secondary">
-              {t(`settings.permissions.${name}Hint`)}
+              {name === 'health' && !isGranted && healthAccess
+                ? t(`home.connect.${healthAccess}`)
+                : t(`settings.permissions.${name}Hint`)}
             </AppText>
             <PillButton
               variant={isGranted ? 'tonal' : 'filled'}

@@ -12,7 +12,11 @@ export function ProfileEditScreen() {
   const cityQuery = useCity();
   const profile = accountQuery.data?.profile;
   if (profile && cityQuery.data) {
-    return <ProfileEditor profile={profile} city={cityQuery.data} />;
+    return (
+      <ProfileEditor profile={profile} city={cityQuery.data}>
+        <QueryView query={accountQuery} />
+      </ProfileEditor>
+    );
   }
   return (
     <Screen

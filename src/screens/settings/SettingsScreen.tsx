@@ -1,3 +1,4 @@
+import {formatContact} from '@michikusa/core/rules/formatContact';
 import Flag from 'iconsax-react-nativejs/dist/esm/Flag';
 import Heart from 'iconsax-react-nativejs/dist/esm/Heart';
 import InfoCircle from 'iconsax-react-nativejs/dist/esm/InfoCircle';
@@ -35,7 +36,7 @@ export function SettingsScreen() {
             icon={User}
             hue="sky"
             title={t('settings.profile.title')}
-            subtitle={account?.contact}
+            subtitle={account && formatContact(account.contact)}
             onPress={() => navigate('ProfileEdit')}
           />
           <ListRow

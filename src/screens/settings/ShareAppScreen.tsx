@@ -2,12 +2,15 @@ import type {City} from '@michikusa/core/contract/city';
 import {SHARE_POINTS} from '@michikusa/core/rules/awards';
 import People from 'iconsax-react-nativejs/dist/esm/People';
 import Share from 'iconsax-react-nativejs/dist/esm/Share';
+import {useRef} from 'react';
 import {useTranslation} from 'react-i18next';
+import type {ScrollView} from 'react-native';
 import {AppText} from '../../components/AppText';
 import {CelebrationBadge} from '../../components/art/CelebrationBadge';
 import {SchoolPathScene} from '../../components/art/SchoolPathScene';
 import {PillButton} from '../../components/buttons/PillButton';
-import {ErrorBanner} from '../../components/feedback/ErrorBanner';
+import {TextCard} from '../../components/cards/TextCard';
+import {ScreenErrorBanner} from '../../components/feedback/ScreenErrorBanner';
 import {QueryView} from '../../components/feedback/QueryView';
 import {InnerHeader} from '../../components/layout/InnerHeader';
 import {Screen} from '../../components/layout/Screen';
@@ -18,6 +21,7 @@ import {useLocalizedName} from '../../utils/hooks/city/useLocalizedName';
 
 export function ShareAppScreen() {
   const {t} = useTranslation();
+  const scrollRef = useRef<ScrollView>(null);
   const city = useCity().data;
   const getLocalizedName = useLocalizedName();
   const awardQuery = useShareAward();
@@ -49,6 +53,7 @@ export function ShareAppScreen() {
     <Screen
       hue="orange"
       header={<InnerHeader title={t('settings.share.title')} />}
+      scrollRef={scrollRef}
       footer={footer}
     >
       {pointsAwarded > 0 ? (
@@ -70,7 +75,16 @@ export function ShareAppScreen() {
           </AppText>
         )}
       </QueryView>
-      <ErrorBanner error={share.error ?? claim.error} />
+      {city && (
+        <TextCard
+          title={t('settings.share.preview')}
+          body={buildMessage(city)}
+        />
+      )}
+      <ScreenErrorBanner
+        error={share.error ?? claim.error}
+        scrollRef={scrollRef}
+      />
     </Screen>
   );
 }

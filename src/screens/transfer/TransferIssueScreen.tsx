@@ -3,81 +3,98 @@ import {
   formatTransferCode,
 } from '@michikusa/core/contract/account';
 import Mobile from 'iconsax-react-nativejs/dist/esm/Mobile';
+import {useRef} from 'react';
 import {useTranslation} from 'react-i18next';
+import type {ScrollView} from 'react-native';
 import {AppText} from '../../components/AppText';
 import {Glow} from '../../components/art/Glow';
 import {PillButton} from '../../components/buttons/PillButton';
 import {Card} from '../../components/cards/Card';
+import {TextCard} from '../../components/cards/TextCard';
 import {Banner} from '../../components/feedback/Banner';
-import {ErrorBanner} from '../../components/feedback/ErrorBanner';
+import {ScreenErrorBanner} from '../../components/feedback/ScreenErrorBanner';
 import {InnerHeader} from '../../components/layout/InnerHeader';
 import {PageIntro} from '../../components/layout/PageIntro';
 import {Screen} from '../../components/layout/Screen';
 import {useTransferIssue} from '../../utils/hooks/account/useTransferIssue';
 import {useDateFormat} from '../../utils/hooks/common/useDateFormat';
 
-export function TransferIssueScreen() {
+interface IssuedCodeProps {
+  code: string;
+  expiresAt: string;
+  isDelivered: boolean;
+}
+
+function IssuedCode({code, expiresAt, isDelivered}: IssuedCodeProps) {
   const {t} = useTranslation();
   const {formatDateTime} = useDateFormat();
-  const {
-    data: issuedCode,
-    error,
-    isPending,
-    mutate: issueCode,
-  } = useTransferIssue();
+  return (
+    <>
+      <Card className="items-center gap-2">
+        <Glow hue="lime" origin="bottomLeft" />
+        <AppText variant="label" tone="secondary">
+          {t('settings.transfer.code')}
+        </AppText>
+        <AppText
+          variant="title"
+          selectable
+          testID="transfer-code"
+          className="py-2 text-center"
+        >
+          {formatTransferCode(code)}
+        </AppText>
+        <AppText variant="label" tone="lime" className="text-center">
+          {t('settings.transfer.validUntil', {time: formatDateTime(expiresAt)})}
+        </AppText>
+      </Card>
+      {isDelivered ? (
+        <AppText tone="secondary">{t('settings.transfer.delivered')}</AppText>
+      ) : (
+        <Banner hue="orange" message={t('settings.transfer.notDelivered')} />
+      )}
+      <TextCard
+        title={t('settings.transfer.nextStep')}
+        body={t('settings.transfer.message')}
+      />
+    </>
+  );
+}
+
+export function TransferIssueScreen() {
+  const {t} = useTranslation();
+  const scrollRef = useRef<ScrollView>(null);
+  const transferIssue = useTransferIssue();
+
+  function issueCode() {
+    transferIssue.mutate(undefined, {
+      onSuccess: () => scrollRef.current?.scrollTo({y: 0, animated: false}),
+    });
+  }
+
+  // The button goes once a code shows, because a second press would cancel that code.
+  const footer = !transferIssue.data && (
+    <PillButton
+      label={t('settings.transfer.issue')}
+      isBusy={transferIssue.isPending}
+      onPress={issueCode}
+    />
+  );
 
   return (
     <Screen
       hue="lime"
       header={<InnerHeader title={t('settings.transfer.title')} />}
-      footer={
-        <PillButton
-          variant={issuedCode ? 'outline' : 'filled'}
-          label={t(
-            issuedCode
-              ? 'settings.transfer.reissue'
-              : 'settings.transfer.issue',
-          )}
-          isBusy={isPending}
-          onPress={issueCode}
-        />
-      }
+      scrollRef={scrollRef}
+      footer={footer}
     >
-      <ErrorBanner error={error} />
-      {issuedCode ? (
-        <Card className="items-center gap-2">
-          <Glow hue="lime" origin="bottomLeft" />
-          <AppText variant="label" tone="secondary">
-            {t('settings.transfer.code')}
-          </AppText>
-          <AppText
-            variant="title"
-            selectable
-            testID="transfer-code"
-            className="py-2 text-center"
-          >
-            {formatTransferCode(issuedCode.code)}
-          </AppText>
-          <AppText variant="label" tone="lime">
-            {t('settings.transfer.validUntil', {
-              time: formatDateTime(issuedCode.expiresAt),
-            })}
-          </AppText>
-          <AppText>
-            {t(
-              issuedCode.isDelivered
-                ? 'settings.transfer.delivered'
-                : 'settings.transfer.notDelivered',
-            )}
-          </AppText>
-          <AppText>{t('settings.transfer.message')}</AppText>
-        </Card>
+      {transferIssue.data ? (
+        <IssuedCode {...transferIssue.data} />
       ) : (
         <PageIntro
           icon={Mobile}
           hue="lime"
           title={t('settings.transfer.headline')}
-          message={t('settings.transfer.message')}
+          message={t('settings.transfer.intro')}
         />
       )}
       <Banner
@@ -85,6 +102,7 @@ export function TransferIssueScreen() {
           days: TRANSFER_CODE_LIFETIME_DAYS,
         })}
       />
+      <ScreenErrorBanner error={transferIssue.error} scrollRef={scrollRef} />
     </Screen>
   );
 }

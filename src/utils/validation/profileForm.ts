@@ -1,4 +1,5 @@
 import {profileInputSchema} from '@michikusa/core/contract/profile';
+import type {Control} from 'react-hook-form';
 import type {z} from 'zod';
 import {typedDecimalSchema, typedIntegerSchema} from './typedNumbers';
 
@@ -11,5 +12,9 @@ export function createProfileFormSchema(currentYear: number) {
 }
 
 type ProfileFormSchema = ReturnType<typeof createProfileFormSchema>;
-export type ProfileFormInput = z.input<ProfileFormSchema>;
 export type ProfileFormOutput = z.output<ProfileFormSchema>;
+export type ProfileFormControl = Control<
+  z.input<ProfileFormSchema>,
+  unknown,
+  ProfileFormOutput
+>;

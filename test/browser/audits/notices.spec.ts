@@ -1,3 +1,4 @@
+import {randomUUID} from 'node:crypto';
 import {insertIllustration} from '../../../dev/demo/images';
 import {BENCH_ILLUSTRATION} from '../../../dev/demo/noticeIllustrations';
 import {TEST_NOW} from '../../fakes/manualClock';
@@ -30,4 +31,17 @@ test('the notice screens pass the audit', async ({
     'notice',
     page.getByRole('heading', {name: 'ベンチ'}),
   );
+});
+
+test('a withdrawn notice and an empty list pass the audit', async ({
+  phone,
+  walker,
+}) => {
+  await phone.launch({walker, path: `notices/${randomUUID()}`});
+  await expect(phone.getText('掲載が終了した')).toBeVisible();
+  await expect(phone.getButton('もう一度試す')).toBeHidden();
+  await auditScreen(phone, 'notice-withdrawn');
+  await phone.openNotification('notices');
+  await expect(phone.getText('お知らせはありません')).toBeVisible();
+  await auditScreen(phone, 'notices-empty');
 });

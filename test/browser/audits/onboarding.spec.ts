@@ -1,4 +1,5 @@
 import {TEST_TODAY} from '../../fakes/manualClock';
+import {auditQueryStates} from '../support/auditQueryStates';
 import {auditScreen} from '../support/auditScreen';
 import {expect, test} from '../support/browserTest';
 import {fillProfile, signInThroughScreens} from '../support/signIn';
@@ -13,6 +14,9 @@ test('the sign-in screens pass the audit', async ({phone}) => {
   await phone.pressButton('確認コードを送る');
   await phone.fillField('確認コード', '12');
   await auditScreen(phone, 'sign-in-code');
+  await phone.pressButton('お困りのときは');
+  await expect(phone.getText('健康推進課')).toBeVisible();
+  await auditScreen(phone, 'sign-in-help');
 });
 
 test('the registration and permission screens pass the audit', async ({
@@ -28,10 +32,25 @@ test('the registration and permission screens pass the audit', async ({
   await phone.pressButton('同意して登録する');
   await expect(phone.getText('歩数を読み取ります')).toBeVisible();
   await auditScreen(phone, 'health-prompt');
-  await phone.pressButton('同意して歩数をつなぐ');
+  await phone.pressButton('同意して設定に進む');
   await auditScreen(phone, 'location-prompt');
   await phone.pressButton('位置情報の設定に進む');
   await auditScreen(phone, 'notification-prompt');
+});
+
+test('the profile form passes the audit with errors and in each query state', async ({
+  phone,
+  server,
+}) => {
+  await phone.launch();
+  await signInThroughScreens(phone, server, 'new@example.com');
+  await auditQueryStates(phone, 'profile-setup', phone.getText('ニックネーム'));
+  await phone.fillField('生まれた年', '29');
+  await phone.pressButton('次へ');
+  await expect(phone.getText('赤い文字の項目')).toBeVisible();
+  await auditScreen(phone, 'profile-invalid');
+  await phone.pressButton('登録済みの方へ');
+  await auditScreen(phone, 'account-switch');
 });
 
 test('a long legal text passes the audit', async ({phone, server}) => {
@@ -42,12 +61,26 @@ test('a long legal text passes the audit', async ({phone, server}) => {
   await phone.launch({path: 'legal/terms'});
   await expect(phone.getText('利用規約の本文')).toBeVisible();
   await auditScreen(phone, 'legal-text');
+  await auditQueryStates(phone, 'legal-text', phone.getText('利用規約の本文'));
 });
 
 test('the tablet screen passes the audit', async ({phone}) => {
   await phone.launch({deviceClass: 'tablet'});
   await expect(phone.getText('タブレットには対応していません')).toBeVisible();
   await auditScreen(phone, 'tablet');
+});
+
+test('the update screen passes the audit', async ({phone, server}) => {
+  await server.db
+    .updateTable('citySettings')
+    .set({
+      minimumAppVersion: '99.0.0',
+      appStoreUrl: 'https://store.example/app',
+    })
+    .execute();
+  await phone.launch();
+  await expect(phone.getButton('ストアを開く')).toBeVisible();
+  await auditScreen(phone, 'update');
 });
 
 test('Home passes the audit', async ({phone, walker}) => {

@@ -1,6 +1,7 @@
 import {addDays, listDates} from '@michikusa/core/rules/calendar';
 import {TEST_TODAY} from '../../fakes/manualClock';
 import {sendWeightEdits} from '../../support/weightRecords';
+import {auditQueryStates} from '../support/auditQueryStates';
 import {auditScreen} from '../support/auditScreen';
 import {expect, test} from '../support/browserTest';
 
@@ -28,7 +29,6 @@ test('step history and its sheets pass the audit', async ({
   await phone.pressButton(/10月14日/);
   await auditScreen(phone, 'steps-day-sheet');
   await phone.pressButton('閉じる');
-  await auditScreen(phone, 'steps-list');
   await phone.openTab('週別');
   await auditScreen(phone, 'steps-weeks');
   await phone.openTab('月別');
@@ -69,4 +69,33 @@ test('the sync status passes the audit', async ({phone, walker}) => {
   await phone.setSteps(1500);
   await expect(phone.getText('1,500歩')).toBeVisible();
   await auditScreen(phone, 'sync-pending');
+});
+
+test('empty step history passes the audit in each query state', async ({
+  phone,
+  walker,
+}) => {
+  await phone.launch({walker, path: 'steps', healthAccess: 'denied'});
+  await auditQueryStates(
+    phone,
+    'steps',
+    phone.getText('この期間の記録はありません'),
+  );
+  await auditScreen(phone, 'steps-empty');
+  await phone.pressButton('歩数の連携を確認する');
+  await expect(phone.getText('歩数を読み取れていません')).toBeVisible();
+  await auditScreen(phone, 'sync-denied');
+});
+
+test('an empty weight log passes the audit in each query state', async ({
+  phone,
+  walker,
+}) => {
+  await phone.launch({walker, path: 'weight'});
+  await auditQueryStates(
+    phone,
+    'weight',
+    phone.getText('まだ記録がありません'),
+  );
+  await auditScreen(phone, 'weight-empty');
 });

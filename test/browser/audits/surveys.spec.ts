@@ -1,5 +1,6 @@
 import {TEST_NOW} from '../../fakes/manualClock';
 import {insertSurvey} from '../../support/surveyRecords';
+import {auditQueryStates} from '../support/auditQueryStates';
 import {auditScreen} from '../support/auditScreen';
 import {expect, test} from '../support/browserTest';
 
@@ -30,4 +31,28 @@ test('the survey screens pass the audit', async ({
   await phone.pressButton(/回答済み/);
   await expect(phone.getText('あなたの回答')).toBeVisible();
   await auditScreen(phone, 'survey-answers');
+});
+
+test('an empty survey list passes the audit in each query state', async ({
+  phone,
+  walker,
+}) => {
+  await phone.launch({walker, path: 'surveys'});
+  await auditQueryStates(
+    phone,
+    'surveys',
+    phone.getText('いまはアンケートがありません'),
+  );
+  await auditScreen(phone, 'surveys-empty');
+});
+
+test('a closed survey passes the audit in each query state', async ({
+  phone,
+  server,
+  walker,
+}) => {
+  const survey = await insertSurvey(server.db, {closesAt: TEST_NOW});
+  await phone.launch({walker, path: `surveys/${survey.id}`});
+  await auditQueryStates(phone, 'survey', phone.getText('に終了しました'));
+  await auditScreen(phone, 'survey-closed');
 });

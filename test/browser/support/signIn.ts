@@ -31,7 +31,7 @@ export async function completeRegistration(phone) {
 }
 
 export async function answerPermissionPrompts(phone) {
-  await phone.pressButton('同意して歩数をつなぐ');
+  await phone.pressButton('同意して設定に進む');
   await phone.pressButton('位置情報の設定に進む');
   await phone.pressButton('通知の設定に進む');
 }

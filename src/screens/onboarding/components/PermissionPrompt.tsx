@@ -1,9 +1,11 @@
 import {useMutation} from '@tanstack/react-query';
 import Lock from 'iconsax-react-nativejs/dist/esm/Lock';
+import {useRef} from 'react';
 import {useTranslation} from 'react-i18next';
+import type {ScrollView} from 'react-native';
 import {PillButton} from '../../../components/buttons/PillButton';
 import {Banner} from '../../../components/feedback/Banner';
-import {ErrorBanner} from '../../../components/feedback/ErrorBanner';
+import {ScreenErrorBanner} from '../../../components/feedback/ScreenErrorBanner';
 import {InnerHeader} from '../../../components/layout/InnerHeader';
 import {
   PageIntro,
@@ -29,6 +31,7 @@ export function PermissionPrompt({
   onDone,
 }: PermissionPromptProps) {
   const {t} = useTranslation();
+  const scrollRef = useRef<ScrollView>(null);
   const request = useMutation({
     mutationFn: requestPermission,
     onSuccess: onDone,
@@ -62,6 +65,7 @@ export function PermissionPrompt({
           hasBackButton={permission !== PERMISSIONS[0]}
         />
       }
+      scrollRef={scrollRef}
       footer={footer}
     >
       <PageIntro
@@ -75,7 +79,7 @@ export function PermissionPrompt({
         icon={Lock}
         message={t(`onboarding.${permission}.note`)}
       />
-      <ErrorBanner error={request.error} />
+      <ScreenErrorBanner error={request.error} scrollRef={scrollRef} />
     </Screen>
   );
 }

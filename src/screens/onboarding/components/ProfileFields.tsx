@@ -1,24 +1,17 @@
 import type {City} from '@michikusa/core/contract/city';
-import {
-  GENDERS,
-  MAX_NICKNAME_LENGTH,
-  MIN_BIRTH_YEAR,
-} from '@michikusa/core/contract/profile';
+import {GENDERS, MAX_NICKNAME_LENGTH} from '@michikusa/core/contract/profile';
 import {MAX_HEIGHT_CM, MIN_HEIGHT_CM} from '@michikusa/core/rules/body';
 import {AFFILIATIONS} from '@michikusa/core/rules/eligibility';
-import type {Control} from 'react-hook-form';
 import {useTranslation} from 'react-i18next';
 import {View} from 'react-native';
 import {ChoiceField} from '../../../components/form/ChoiceField';
 import {FormField} from '../../../components/form/FormField';
 import {useLocalizedName} from '../../../utils/hooks/city/useLocalizedName';
-import type {
-  ProfileFormInput,
-  ProfileFormOutput,
-} from '../../../utils/validation/profileForm';
+import type {ProfileFormControl} from '../../../utils/validation/profileForm';
+import {BirthYearField} from './BirthYearField';
 
 interface ProfileFieldsProps {
-  control: Control<ProfileFormInput, unknown, ProfileFormOutput>;
+  control: ProfileFormControl;
   city: City;
 }
 
@@ -50,16 +43,7 @@ export function ProfileFields({control, city}: ProfileFieldsProps) {
         })}
         autoComplete="off"
       />
-      <FormField
-        control={control}
-        name="birthYear"
-        label={t('onboarding.birthYear.label')}
-        hint={t('onboarding.birthYear.hint')}
-        invalidMessage={t('onboarding.birthYear.invalid', {
-          min: MIN_BIRTH_YEAR,
-        })}
-        inputMode="numeric"
-      />
+      <BirthYearField control={control} />
       <FormField
         control={control}
         name="heightCm"

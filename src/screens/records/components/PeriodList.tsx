@@ -10,6 +10,8 @@ import {usePeriodLabels} from '../../../utils/hooks/stepHistory/usePeriodLabels'
 import {PendingTag} from './PendingTag';
 import type {StepPeriodsProps} from './StepChart';
 
+const DIVIDER_CLASS = 'border-t border-subtle pt-2 dark:border-subtle-dark';
+
 /** The chart as text, newest first, with a full-size target for each bar. */
 export function PeriodList({
   unit,
@@ -51,15 +53,19 @@ export function PeriodList({
 
   return (
     <Section title={t(`records.steps.listTitles.${unit}`)}>
-      <Card>
-        {startedPeriods.reverse().map(period => (
-          <ListRow
+      <Card className="gap-2">
+        {startedPeriods.reverse().map((period, index) => (
+          <View
             key={period.firstDate}
-            title={formatPeriod(period)}
-            subtitle={getSubtitle(period)}
-            trailing={renderTotal(period)}
-            onPress={() => onSelect(period)}
-          />
+            className={index > 0 ? DIVIDER_CLASS : ''}
+          >
+            <ListRow
+              title={formatPeriod(period)}
+              subtitle={getSubtitle(period)}
+              trailing={renderTotal(period)}
+              onPress={() => onSelect(period)}
+            />
+          </View>
         ))}
       </Card>
     </Section>

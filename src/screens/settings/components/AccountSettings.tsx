@@ -4,11 +4,13 @@ import Mobile from 'iconsax-react-nativejs/dist/esm/Mobile';
 import Trash from 'iconsax-react-nativejs/dist/esm/Trash';
 import {useState} from 'react';
 import {useTranslation} from 'react-i18next';
+import {useStore} from 'zustand';
 import {Card} from '../../../components/cards/Card';
 import {ListRow} from '../../../components/cards/ListRow';
 import {ConfirmSheet} from '../../../components/sheets/ConfirmSheet';
 import {useAppNavigation} from '../../../navigation/useAppNavigation';
 import {useDataExport} from '../../../utils/hooks/account/useDataExport';
+import {useRuntime} from '../../../utils/hooks/common/useRuntime';
 import {useSignOut} from '../../../utils/hooks/signIn/useSignOut';
 
 export function AccountSettings() {
@@ -17,6 +19,10 @@ export function AccountSettings() {
   const [openSheet, setOpenSheet] = useState<'export' | 'signOut' | null>(null);
   const dataExport = useDataExport();
   const signOut = useSignOut();
+  const hasActiveWalk = useStore(
+    useRuntime().stores.activeWalk,
+    ({walk}) => walk?.run.state === 'active',
+  );
 
   function closeSheet() {
     setOpenSheet(null);
@@ -63,7 +69,11 @@ export function AccountSettings() {
       <ConfirmSheet
         isOpen={openSheet === 'signOut'}
         title={t('settings.signOut.question')}
-        message={t('settings.signOut.message')}
+        message={t(
+          hasActiveWalk
+            ? 'settings.signOut.duringWalk'
+            : 'settings.signOut.message',
+        )}
         confirmLabel={t('settings.signOut.confirm')}
         isBusy={signOut.isPending}
         error={signOut.error}

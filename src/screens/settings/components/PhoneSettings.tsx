@@ -46,7 +46,7 @@ export function PhoneSettings() {
       <ListRow
         icon={Health}
         hue="green"
-        title={t('settings.healthSync')}
+        title={t('records.sync.title')}
         onPress={() => navigate('SyncStatus')}
       />
       <ListRow

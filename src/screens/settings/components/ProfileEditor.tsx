@@ -1,8 +1,10 @@
 import type {City} from '@michikusa/core/contract/city';
 import type {Profile} from '@michikusa/core/contract/profile';
+import {useRef, type ReactNode} from 'react';
 import {useTranslation} from 'react-i18next';
+import type {ScrollView} from 'react-native';
 import {PillButton} from '../../../components/buttons/PillButton';
-import {ErrorBanner} from '../../../components/feedback/ErrorBanner';
+import {ScreenErrorBanner} from '../../../components/feedback/ScreenErrorBanner';
 import {announceSuccess} from '../../../components/feedback/toast';
 import {DiscardGuard} from '../../../components/form/DiscardGuard';
 import {InvalidFieldsNote} from '../../../components/form/InvalidFieldsNote';
@@ -12,8 +14,16 @@ import {useProfileForm} from '../../../utils/hooks/profile/useProfileForm';
 import {useProfileSave} from '../../../utils/hooks/profile/useProfileSave';
 import {ProfileFields} from '../../onboarding/components/ProfileFields';
 
-export function ProfileEditor({profile, city}: {profile: Profile; city: City}) {
+interface ProfileEditorProps {
+  profile: Profile;
+  city: City;
+  /** Shown above the fields. */
+  children: ReactNode;
+}
+
+export function ProfileEditor({profile, city, children}: ProfileEditorProps) {
   const {t} = useTranslation();
+  const scrollRef = useRef<ScrollView>(null);
   const profileSave = useProfileSave();
   const {control, handleSubmit, formState, reset, getValues} =
     useProfileForm(profile);
@@ -33,7 +43,6 @@ export function ProfileEditor({profile, city}: {profile: Profile; city: City}) {
   const footer = (
     <>
       <InvalidFieldsNote errors={formState.errors} />
-      <ErrorBanner error={profileSave.error} />
       <PillButton
         label={t('common.save')}
         isBusy={profileSave.isPending}
@@ -47,9 +56,12 @@ export function ProfileEditor({profile, city}: {profile: Profile; city: City}) {
     <Screen
       hue="sky"
       header={<InnerHeader title={t('settings.profile.title')} />}
+      scrollRef={scrollRef}
       footer={footer}
     >
+      {children}
       <ProfileFields control={control} city={city} />
+      <ScreenErrorBanner error={profileSave.error} scrollRef={scrollRef} />
       <DiscardGuard isDirty={formState.isDirty} />
     </Screen>
   );

@@ -6,7 +6,7 @@ import {AccessibilityInfo, View, type ScrollView} from 'react-native';
 import {AppText} from '../../../components/AppText';
 import {PillButton} from '../../../components/buttons/PillButton';
 import {Banner} from '../../../components/feedback/Banner';
-import {ErrorBanner} from '../../../components/feedback/ErrorBanner';
+import {ScreenErrorBanner} from '../../../components/feedback/ScreenErrorBanner';
 import {InnerHeader} from '../../../components/layout/InnerHeader';
 import {Screen} from '../../../components/layout/Screen';
 import {ProgressBar} from '../../../components/ProgressBar';
@@ -66,7 +66,6 @@ export function AnswerForm({survey, submission}: AnswerFormProps) {
       scrollRef={scrollRef}
       footer={
         <>
-          <ErrorBanner error={submission.error} />
           <AnswerProgress control={form.control} />
           <PillButton
             label={t('surveys.submit')}
@@ -84,6 +83,7 @@ export function AnswerForm({survey, submission}: AnswerFormProps) {
       </AppText>
       <SurveyFacts survey={survey} />
       {survey.description !== '' && <AppText>{survey.description}</AppText>}
+      <ScreenErrorBanner error={submission.error} scrollRef={scrollRef} />
       {isDraftRestored && <Banner message={t('surveys.draftRestored')} />}
       {isDraftOutdated && (
         <Banner hue="yellow" message={t('surveys.draftOutdated')} />

@@ -6,10 +6,13 @@ import Sms from 'iconsax-react-nativejs/dist/esm/Sms';
 import {useTranslation} from 'react-i18next';
 import {Card} from '../../../components/cards/Card';
 import {ListRow} from '../../../components/cards/ListRow';
+import {QueryView} from '../../../components/feedback/QueryView';
 import {announceError} from '../../../components/feedback/toast';
+import {Section} from '../../../components/layout/Section';
+import {useCity} from '../../../utils/hooks/city/useCity';
 import {useRuntime} from '../../../utils/hooks/common/useRuntime';
 
-export function CityContactCard({contact}: {contact: City['contact']}) {
+function ContactCard({contact}: {contact: City['contact']}) {
   const {t} = useTranslation();
   const {deviceSystem} = useRuntime();
   const {department, hours, phone, email} = contact;
@@ -42,5 +45,17 @@ export function CityContactCard({contact}: {contact: City['contact']}) {
         />
       )}
     </Card>
+  );
+}
+
+export function CityContactSection() {
+  const {t} = useTranslation();
+  const cityQuery = useCity();
+  return (
+    <Section title={t('settings.help.contact')}>
+      <QueryView query={cityQuery}>
+        {city => <ContactCard contact={city.contact} />}
+      </QueryView>
+    </Section>
   );
 }
