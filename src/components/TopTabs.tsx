@@ -1,5 +1,5 @@
 import {useState} from 'react';
-import {Pressable, ScrollView, View, type LayoutRectangle} from 'react-native';
+import {Pressable, View, type LayoutRectangle} from 'react-native';
 import {TAB_ROLE} from '../constants/accessibility';
 import {AppText} from './AppText';
 import {SlidingIndicator} from './layout/SlidingIndicator';
@@ -10,7 +10,7 @@ interface TopTabsProps<Value extends string> {
   onSelect: (value: Value) => void;
 }
 
-/** Fills the row, and scrolls sideways when the labels need more. */
+/** Fills the row, and wraps when the labels need more, so that large text hides no tab. */
 export function TopTabs<Value extends string>({
   tabs,
   selectedValue,
@@ -22,44 +22,35 @@ export function TopTabs<Value extends string>({
   const selectedLayout = layouts[selectedValue];
 
   return (
-    <ScrollView
-      horizontal
-      keyboardShouldPersistTaps="handled"
-      showsHorizontalScrollIndicator={false}
-      className="shrink-0 grow-0"
-      contentContainerClassName="grow"
+    <View
+      role="tablist"
+      className="flex-row flex-wrap border-b border-subtle dark:border-subtle-dark"
     >
-      <View
-        role="tablist"
-        className="grow flex-row border-b border-subtle dark:border-subtle-dark"
-      >
-        {tabs.map(({value, label}) => (
-          <Pressable
-            key={value}
-            role={TAB_ROLE}
-            aria-selected={value === selectedValue}
-            onPress={() => onSelect(value)}
-            onLayout={({nativeEvent}) =>
-              setLayouts(current => ({...current, [value]: nativeEvent.layout}))
-            }
-            className="min-h-12 min-w-12 grow items-center justify-center px-2 py-2 active:opacity-60"
+      {tabs.map(({value, label}) => (
+        <Pressable
+          key={value}
+          role={TAB_ROLE}
+          aria-selected={value === selectedValue}
+          onPress={() => onSelect(value)}
+          onLayout={({nativeEvent}) =>
+            setLayouts(current => ({...current, [value]: nativeEvent.layout}))
+          }
+          className="min-h-12 min-w-12 max-w-full grow items-center justify-center px-2 py-2 active:opacity-60"
+        >
+          <AppText
+            variant="strong"
+            tone={value === selectedValue ? 'primary' : 'secondary'}
           >
-            <AppText
-              variant="strong"
-              tone={value === selectedValue ? 'primary' : 'secondary'}
-            >
-              {label}
-            </AppText>
-          </Pressable>
-        ))}
-        {selectedLayout && (
-          <SlidingIndicator
-            offset={selectedLayout.x}
-            width={selectedLayout.width}
-            className="mt-auto h-1 rounded-full bg-lime-500"
-          />
-        )}
-      </View>
-    </ScrollView>
+            {label}
+          </AppText>
+        </Pressable>
+      ))}
+      {selectedLayout && (
+        <SlidingIndicator
+          {...selectedLayout}
+          className="mt-auto h-1 rounded-full bg-lime-500"
+        />
+      )}
+    </View>
   );
 }

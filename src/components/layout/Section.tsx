@@ -14,7 +14,7 @@ export function Section({title, onShowAll, children}: SectionProps) {
   const {t} = useTranslation();
   return (
     <View className="gap-3">
-      <View className="flex-row flex-wrap items-center justify-between pt-1">
+      <View className="flex-row flex-wrap items-center justify-between gap-x-5 pt-1">
         <AppText variant="heading" role="heading" className="shrink">
           {title}
         </AppText>
@@ -24,7 +24,7 @@ export function Section({title, onShowAll, children}: SectionProps) {
             label={t('common.showAll')}
             accessibilityLabel={t('common.showAllOf', {title})}
             onPress={onShowAll}
-            className="-mr-4"
+            className="-mx-5"
           />
         )}
       </View>

@@ -1,4 +1,4 @@
-import {StyleSheet, View} from 'react-native';
+import {StyleSheet, View, type DimensionValue} from 'react-native';
 import Animated, {useAnimatedStyle, withTiming} from 'react-native-reanimated';
 
 const SLIDE_DURATION_MS = 200;
@@ -6,31 +6,34 @@ const SLIDE_DURATION_MS = 200;
 const styles = StyleSheet.create({
   frame: {
     position: 'absolute',
-    top: 0,
-    bottom: 0,
     left: 0,
     pointerEvents: 'none',
   },
 });
 
 interface SlidingIndicatorProps {
-  offset: number;
+  x: number;
+  y?: number;
   width: number;
+  height?: DimensionValue;
   className: string;
 }
 
 export function SlidingIndicator({
-  offset,
+  x,
+  y = 0,
   width,
+  height = '100%',
   className,
 }: SlidingIndicatorProps) {
   const slideStyle = useAnimatedStyle(() => ({
-    transform: [
-      {translateX: withTiming(offset, {duration: SLIDE_DURATION_MS})},
-    ],
+    transform: [{translateX: withTiming(x, {duration: SLIDE_DURATION_MS})}],
   }));
   return (
-    <Animated.View aria-hidden style={[styles.frame, {width}, slideStyle]}>
+    <Animated.View
+      aria-hidden
+      style={[styles.frame, {top: y, width, height}, slideStyle]}
+    >
       <View className={className} />
     </Animated.View>
   );

@@ -44,7 +44,7 @@ export function FloatingTabBar({state, navigation, insets}: BottomTabBarProps) {
         >
           {rowWidth > 0 && (
             <SlidingIndicator
-              offset={selectedIndex * tabWidth}
+              x={selectedIndex * tabWidth}
               width={tabWidth}
               className="flex-1 rounded-full bg-action dark:bg-action-dark"
             />

@@ -63,7 +63,7 @@ export function RankingScreen() {
         // Rows have no state, so another scope or period updates them instead of mounting new ones.
         getItemKey={(_entry, index) => String(index)}
         renderItem={renderEntry}
-        rowsPerBatch={5}
+        rowsPerBatch={4}
         onRefresh={() => refreshQueries(queryClient)}
       >
         <TopTabs

@@ -13,10 +13,9 @@ test('Home passes the audit with every threshold reached', async ({
   phone,
   walker,
 }) => {
-  await walker.api.steps.syncSteps({
-    body: {days: [{date: TEST_TODAY, steps: 28_888}]},
-  });
-  await phone.launch({walker});
+  const steps = 28_888;
+  await walker.api.steps.syncSteps({body: {days: [{date: TEST_TODAY, steps}]}});
+  await phone.launch({walker, stepsByDate: {[TEST_TODAY]: steps}});
   await expect(phone.getText('今日の歩数ポイントは満点です')).toBeVisible();
   await auditScreen(phone, 'home-complete');
 });

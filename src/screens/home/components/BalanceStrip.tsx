@@ -37,19 +37,21 @@ export function BalanceStrip({
       onPress={() => navigation.navigate('Tabs', {screen: 'Give'})}
     >
       <Glow hue="violet" />
-      <View className="flex-row items-center gap-3">
+      <View className="flex-row flex-wrap items-center gap-3">
         <IconDisc icon={Coin} hue="violet" />
-        <View className="flex-1">
-          <AppText variant="caption" tone="secondary">
-            {t('home.balance')}
-          </AppText>
-          <Figure
-            testID="home-balance"
-            value={formatInteger(balance)}
-            unit={t('common.units.points')}
-          />
+        <View className="shrink grow basis-[8rem] flex-row items-center gap-3">
+          <View className="flex-1">
+            <AppText variant="caption" tone="secondary">
+              {t('home.balance')}
+            </AppText>
+            <Figure
+              testID="home-balance"
+              value={formatInteger(balance)}
+              unit={t('common.units.points')}
+            />
+          </View>
+          <AppIcon icon={ArrowRight2} size={20} />
         </View>
-        <AppIcon icon={ArrowRight2} size={20} />
       </View>
       {balance > 0 && (
         <AppText variant="caption" tone="secondary">

@@ -19,18 +19,20 @@ export function ProfileCard({account}: {account: Account}) {
   const joinDate = formatDate(toJapanDate(new Date(account.createdAt)));
   return (
     <Card
-      className="flex-row items-center gap-4"
+      className="flex-row flex-wrap items-center gap-4"
       onPress={() => navigation.navigate('ProfileEdit')}
     >
       <Glow hue="lime" origin="bottomLeft" />
       <IconDisc icon={User} hue="sky" size={64} />
-      <View className="flex-1">
-        <AppText variant="title">{account.profile?.nickname}</AppText>
-        <AppText variant="caption" tone="secondary">
-          {t('settings.me.memberSince', {date: joinDate})}
-        </AppText>
+      <View className="shrink grow basis-[8rem] flex-row items-center gap-3">
+        <View className="flex-1">
+          <AppText variant="title">{account.profile?.nickname}</AppText>
+          <AppText variant="caption" tone="secondary">
+            {t('settings.me.memberSince', {date: joinDate})}
+          </AppText>
+        </View>
+        <AppIcon icon={ArrowRight2} tone="secondary" size={20} />
       </View>
-      <AppIcon icon={ArrowRight2} tone="secondary" size={20} />
     </Card>
   );
 }

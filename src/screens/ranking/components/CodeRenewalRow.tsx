@@ -27,7 +27,7 @@ export function CodeRenewalRow({group}: {group: GroupDetail}) {
         icon={Refresh}
         hue="sky"
         title={t('ranking.renew.title')}
-        subtitle={group.joinCode}
+        subtitle={t('ranking.renew.current', {code: group.joinCode})}
         onPress={() => setIsConfirming(true)}
       />
       <ConfirmSheet

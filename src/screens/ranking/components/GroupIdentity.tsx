@@ -11,9 +11,9 @@ export const GROUP_ICONS = {group: People, company: Buildings2};
 export function GroupIdentity({group}: {group: GroupSummary}) {
   const {t} = useTranslation();
   return (
-    <View className="flex-row items-center gap-3">
+    <View className="flex-row flex-wrap items-center gap-3">
       <IconDisc icon={GROUP_ICONS[group.kind]} hue="violet" size={56} />
-      <View className="flex-1">
+      <View className="shrink grow basis-[8rem]">
         <AppText variant="title" role="heading">
           {group.name}
         </AppText>
