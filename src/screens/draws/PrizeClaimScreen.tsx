@@ -12,7 +12,9 @@ export function PrizeClaimScreen({route}: ScreenProps<'PrizeClaim'>) {
   const resultQuery = useDrawResult(rewardId);
 
   return resultQuery.data ? (
-    <ClaimForm rewardId={rewardId} result={resultQuery.data} />
+    <ClaimForm rewardId={rewardId} result={resultQuery.data}>
+      <QueryView query={resultQuery} />
+    </ClaimForm>
   ) : (
     <Screen
       hue="yellow"

@@ -15,6 +15,7 @@ import type {ScreenProps} from '../../navigation/rootParamList';
 import {useAppNavigation} from '../../navigation/useAppNavigation';
 import {createDonationRequest} from '../../services/spendingRequests';
 import {listDonationPresets} from '../../utils/helpers/amountPresets';
+import {combineQueries} from '../../utils/helpers/combineQueries';
 import {useAmountForm} from '../../utils/hooks/donations/useAmountForm';
 import {useBalance} from '../../utils/hooks/points/useBalance';
 import {usePointSummary} from '../../utils/hooks/points/usePointSummary';
@@ -64,7 +65,7 @@ export function DonationAmountScreen({route}: ScreenProps<'DonationAmount'>) {
     >
       <PendingRequestBanner />
       {school === undefined ? (
-        <QueryView query={schoolsQuery}>
+        <QueryView query={combineQueries([schoolsQuery, summaryQuery])}>
           {() => (
             <Banner hue="orange" message={t('errors.school_unavailable')}>
               {changeSchoolButton}

@@ -17,6 +17,7 @@ import {Screen} from '../../components/layout/Screen';
 import type {ScreenProps} from '../../navigation/rootParamList';
 import {createEntryRequest} from '../../services/spendingRequests';
 import {listTicketPresets} from '../../utils/helpers/amountPresets';
+import {combineQueries} from '../../utils/helpers/combineQueries';
 import {getEntryBlockReason} from '../../utils/helpers/entryBlock';
 import {useDateFormat} from '../../utils/hooks/common/useDateFormat';
 import {useAmountForm} from '../../utils/hooks/donations/useAmountForm';
@@ -39,16 +40,15 @@ export function RewardEntryScreen({route}: ScreenProps<'RewardEntry'>) {
     tickets ?? 0,
     '1',
   );
+  const queryState = (
+    <QueryView query={combineQueries([rewardQuery, summaryQuery])} />
+  );
   const header = <InnerHeader title={t('give.entry.title')} />;
 
   if (!reward || tickets === undefined) {
     return (
       <Screen hue="violet" header={header}>
-        {reward ? (
-          <QueryView query={summaryQuery} />
-        ) : (
-          <QueryView query={rewardQuery} />
-        )}
+        {queryState}
       </Screen>
     );
   }
@@ -78,6 +78,7 @@ export function RewardEntryScreen({route}: ScreenProps<'RewardEntry'>) {
       }
     >
       <PendingRequestBanner />
+      {queryState}
       <Card>
         <ListRow icon={Gift} hue="violet" title={reward.title} />
         <TicketBalanceRow tickets={tickets} />

@@ -10,6 +10,7 @@ import {
   suspendWalker,
 } from '../../support/drawRecords';
 import {auditBackofficePage} from '../support/auditBackofficePage';
+import {auditQueryStates} from '../support/auditQueryStates';
 import {auditScreen, waitForStableLayout} from '../support/auditScreen';
 import {
   clickButton,
@@ -82,6 +83,34 @@ test("a lost entry and the draw's record pass the audit", async ({
   await phone.pressButton('抽選の記録を見る');
   await expect(phone.getText('番（繰り上げ）')).toBeVisible();
   await auditScreen(phone, 'draw-record');
+});
+
+test("a result's and its claim form's query states pass the audit", async ({
+  phone,
+  server,
+}) => {
+  const {reward, winner} = await createDrawnReward(server, [1]);
+  await phone.launch({walker: winner, path: `draws/${reward.id}/result`});
+  await auditQueryStates(
+    phone,
+    'draw-result',
+    phone.getText('おめでとうございます'),
+  );
+  await phone.pressButton('お届け先を登録する');
+  await auditQueryStates(phone, 'prize-claim', phone.getText('郵便番号'));
+});
+
+test("the draw record's query states pass the audit", async ({
+  phone,
+  server,
+}) => {
+  const {reward, winner} = await createDrawnReward(server, [1]);
+  await phone.launch({walker: winner, path: `draws/${reward.id}/record`});
+  await auditQueryStates(
+    phone,
+    'draw-record',
+    phone.getText('当選した応募番号'),
+  );
 });
 
 test("the console's draw pages pass the audit", async ({page, server}) => {

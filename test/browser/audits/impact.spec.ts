@@ -8,6 +8,7 @@ import {
   settleYear,
   updateSchool,
 } from '../../support/settlementRecords';
+import {auditQueryStates} from '../support/auditQueryStates';
 import {auditScreen} from '../support/auditScreen';
 import {expect, test} from '../support/browserTest';
 
@@ -82,3 +83,37 @@ test('the standing donation screens pass the audit', async ({
   await phone.pressButton('自動寄付を解除する');
   await auditScreen(phone, 'standing-stop');
 });
+
+test("a school's and its report's query states pass the audit", async ({
+  phone,
+  server,
+  walker,
+}) => {
+  const school = await insertSchool(server.db);
+  await publishReport(server, school);
+  await phone.launch({walker, path: `schools/${school.id}`});
+  await auditQueryStates(phone, 'school', phone.getText('今年度の応援者'));
+  await phone.pressButton(/絵本を買いました/);
+  await auditQueryStates(
+    phone,
+    'school-report',
+    phone.getText('2026年度の寄付で実現'),
+  );
+});
+
+for (const [path, expectedText] of [
+  ['schools', '桜台小学校'],
+  ['my-giving', '2026年度の寄付'],
+  ['standing-donation', 'いまは設定されていません'],
+]) {
+  test(`the ${path} screen's query states pass the audit`, async ({
+    phone,
+    server,
+    walker,
+  }) => {
+    await insertSchool(server.db);
+    await grantAndDonate(server, walker, 100);
+    await phone.launch({walker, path});
+    await auditQueryStates(phone, path, phone.getText(expectedText));
+  });
+}

@@ -6,9 +6,12 @@ import {
   insertRally,
   insertVirtualCourse,
 } from '../../support/walkRecords';
+import {auditQueryStates} from '../support/auditQueryStates';
 import {auditScreen} from '../support/auditScreen';
 import {expect, test} from '../support/browserTest';
 import {launchWalk, movePhone} from '../support/walks';
+
+const LONG_TITLE = '川沿いの桜並木と見晴らし公園をめぐる健康づくりコース';
 
 async function auditWhenShown(phone, text, name) {
   await expect(phone.getText(text).first()).toBeVisible();
@@ -21,7 +24,7 @@ test('the course list and a course pass the audit', async ({
   walker,
 }) => {
   await insertCourse(server.db, {
-    title: '川沿いの桜並木と見晴らし公園をめぐる健康づくりコース',
+    title: LONG_TITLE,
     areaId: server.areas[0].id,
     isRecommended: true,
     isStepFree: true,
@@ -43,7 +46,11 @@ test('a walk and its sheets pass the audit', async ({
   server,
   walker,
 }) => {
-  await launchWalk(phone, walker, await insertCourse(server.db));
+  await launchWalk(
+    phone,
+    walker,
+    await insertCourse(server.db, {title: LONG_TITLE}),
+  );
   await auditScreen(phone, 'active-walk');
   await phone.pressButton('着きました');
   await auditWhenShown(phone, '到着を確認できませんでした', 'arrival-failure');
@@ -70,7 +77,11 @@ test('switching courses and a timed-out walk pass the audit', async ({
 });
 
 test("a walk's results pass the audit", async ({phone, server, walker}) => {
-  await launchWalk(phone, walker, await insertCourse(server.db));
+  await launchWalk(
+    phone,
+    walker,
+    await insertCourse(server.db, {title: LONG_TITLE}),
+  );
   await phone.setState({network: 'offline'});
   for (const checkpoint of CHECKPOINTS) {
     await movePhone(phone, checkpoint);
@@ -129,4 +140,46 @@ test('the stamp rally screens pass the audit', async ({
   await auditWhenShown(phone, '+5 ポイント', 'stamp-result');
   await phone.pressButton('スタンプ帳を見る');
   await auditWhenShown(phone, '2026年10月14日', 'stamp-book');
+});
+
+test("the Walk tab's query states pass the audit", async ({
+  phone,
+  server,
+  walker,
+}) => {
+  await insertCourse(server.db);
+  await phone.launch({walker, path: 'walk'});
+  await auditQueryStates(phone, 'walk', phone.getText('川沿いコース'));
+});
+
+for (const [name, pathPrefix, insertRecord, expectedText] of [
+  ['course', 'courses', insertCourse, '時間の目安'],
+  ['virtual-course', 'virtual-courses', insertVirtualCourse, '一里塚'],
+  ['event', 'events', insertEvent, '健康まつり'],
+]) {
+  test(`the ${name} screen's query states pass the audit`, async ({
+    phone,
+    server,
+    walker,
+  }) => {
+    const {id} = await insertRecord(server.db);
+    await phone.launch({walker, path: `${pathPrefix}/${id}`});
+    await auditQueryStates(phone, name, phone.getText(expectedText));
+  });
+}
+
+test("a rally's and its stamp book's query states pass the audit", async ({
+  phone,
+  server,
+  walker,
+}) => {
+  const {id} = await insertRally(server.db);
+  await phone.launch({walker, path: `events/${id}`});
+  await auditQueryStates(phone, 'rally', phone.getText('参加のしかた'));
+  await phone.pressButton(/スタンプ帳/);
+  await auditQueryStates(
+    phone,
+    'stamp-book',
+    phone.getText('まだ押していません').first(),
+  );
 });

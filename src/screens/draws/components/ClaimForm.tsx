@@ -6,7 +6,7 @@ import {
 } from '@michikusa/core/contract/draws';
 import {ADDRESS_RETENTION_DAYS} from '@michikusa/core/rules/prizes';
 import Lock from 'iconsax-react-nativejs/dist/esm/Lock';
-import {useState} from 'react';
+import {useState, type ReactNode} from 'react';
 import {useForm} from 'react-hook-form';
 import {useTranslation} from 'react-i18next';
 import {AccessibilityInfo, Keyboard} from 'react-native';
@@ -33,9 +33,11 @@ const EMPTY_DELIVERY: Delivery = {
 interface ClaimFormProps {
   rewardId: string;
   result: DrawResult;
+  /** Shown above the form. */
+  children: ReactNode;
 }
 
-export function ClaimForm({rewardId, result}: ClaimFormProps) {
+export function ClaimForm({rewardId, result, children}: ClaimFormProps) {
   const {t} = useTranslation();
   const navigation = useAppNavigation();
   const claim = usePrizeClaim(rewardId);
@@ -68,6 +70,7 @@ export function ClaimForm({rewardId, result}: ClaimFormProps) {
         <PillButton label={t('give.request.review')} onPress={reviewDelivery} />
       }
     >
+      {children}
       <AppText>{t('draws.claim.introduction', {title: result.title})}</AppText>
       <DeliveryFields form={form} />
       <Banner
