@@ -8,10 +8,10 @@ import {SignInPage} from './auth/SignInPage';
 import {LoadingState} from './components/QueryState';
 import {FEATURES} from './features';
 import {FeaturesContext} from './features/feature';
+import {DashboardPage} from './features/reports/DashboardPage';
 import {i18nProvider, registerTranslations} from './i18n/i18nProvider';
 import {ConsoleLayout} from './layout/ConsoleLayout';
 import {AccessDeniedPage, CrashPage, NotFoundPage} from './layout/errorPages';
-import {HomePage} from './layout/HomePage';
 import {preferenceStore} from './preferenceStore';
 import {darkTheme, lightTheme} from './theme/themes';
 
@@ -37,7 +37,7 @@ export function App() {
         darkTheme={darkTheme}
         layout={ConsoleLayout}
         loginPage={SignInPage}
-        dashboard={HomePage}
+        dashboard={DashboardPage}
         loading={LoadingState}
         catchAll={NotFoundPage}
         accessDenied={AccessDeniedPage}

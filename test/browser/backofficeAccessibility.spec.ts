@@ -5,7 +5,11 @@ import {
   saveScreenshot,
   waitForStableLayout,
 } from './support/auditScreen';
-import {openBackoffice, visitBackoffice} from './support/backoffice';
+import {
+  listLinkedPaths,
+  openBackoffice,
+  visitBackoffice,
+} from './support/backoffice';
 import {expect, test} from './support/browserTest';
 
 const VARIANTS = [
@@ -26,12 +30,6 @@ function getScreenName(path) {
     .replace(UUID_PATTERN, 'id')
     .replace(/\d{4}/, 'year')
     .replaceAll('/', '-');
-}
-
-function listLinkedPaths(page) {
-  return page
-    .locator('a[href^="#/"]')
-    .evaluateAll(links => links.map(link => link.hash.slice(1)));
 }
 
 async function auditPath(page, server, path, variant) {

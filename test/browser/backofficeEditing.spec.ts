@@ -171,3 +171,15 @@ test('lists and settings fit a narrow window', async ({page, server}) => {
       .toBe(320);
   }
 });
+
+test("a narrow list shows a row's last column without scrolling sideways", async ({
+  page,
+  server,
+}) => {
+  await (await createContentClient(server, 'rewards')).create();
+  await openBackoffice(page, server, {path: '/rewards'});
+  await page.setViewportSize({width: 320, height: 1200});
+  await expect(
+    page.getByRole('row', {name: '新米'}).getByRole('cell').last(),
+  ).toBeInViewport({ratio: 1});
+});

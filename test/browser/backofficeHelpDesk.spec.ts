@@ -1,5 +1,11 @@
+import {staffPrizeRoutes} from '@michikusa/core/contract/staff/draws';
 import {findSignInCode} from '../../dev/server/outbox';
 import {scanForReview} from '../../server/src/modules/helpDesk/review/scanForReview';
+import {
+  claimPrize,
+  createDrawnReward,
+  sendAsAdministrator,
+} from '../support/drawRecords';
 import {
   CORRECTION_REASON,
   createHelpDesk,
@@ -160,4 +166,18 @@ test('a flagged walker is suspended and marked as reviewed', async ({
   await expect(page.getByText('確認が必要な記録はありません。')).toBeVisible();
   await page.getByLabel('状態').selectOption('reviewed');
   await expect(page.getByRole('link', {name: 'さんぽ'})).toBeVisible();
+});
+
+test('the unsent prize of a deleted account is passed on', async ({
+  page,
+  server,
+}) => {
+  const {reward, winner} = await createDrawnReward(server, [1, 1]);
+  await claimPrize(winner, reward);
+  await sendAsAdministrator(server, staffPrizeRoutes.exportCsv, {body: {}});
+  await winner.api.account.deleteAccount();
+  await openHelpDesk(page, server, '/prizes');
+  await clickButton(page, '発送せずに繰り上げる');
+  await submitDialog(page, '発送せずに繰り上げる');
+  await expect(page.getByRole('cell', {name: /^失効/})).toBeVisible();
 });

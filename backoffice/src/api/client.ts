@@ -64,7 +64,10 @@ function throwApiError(error: unknown): never {
   );
   throw data && isErrorCode(data.code)
     ? createTranslatedError(data.code, data.details)
-    : createTranslatedError('unavailable');
+    : new ApiError(
+        'unavailable',
+        i18nProvider.translate('errors.noConnection'),
+      );
 }
 
 /** Call this directly only to upload a `File` or `FormData` as `body`; otherwise use `createApi`. */

@@ -7,3 +7,11 @@ export const queryClient = new QueryClient({
     mutations: {networkMode: 'always'},
   },
 });
+
+/** Includes the queries that show no error of their own, such as a filter's choices. */
+export function retryFailedQueries(): Promise<void> {
+  return queryClient.refetchQueries({
+    type: 'active',
+    predicate: query => query.state.status === 'error',
+  });
+}

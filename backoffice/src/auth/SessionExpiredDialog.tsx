@@ -6,8 +6,8 @@ import {
   DialogTitle,
   Stack,
 } from '@mui/material';
-import {useQueryClient} from '@tanstack/react-query';
 import {useTranslate} from 'react-admin';
+import {retryFailedQueries} from '../api/queryClient';
 import {startSession, useStaffSession} from './session';
 import {SignInForm} from './SignInForm';
 import {useSignOut} from './useSignOut';
@@ -15,14 +15,8 @@ import {useSignOut} from './useSignOut';
 /** Signs in again over the current page, so that an unsaved form survives the end of a session. */
 export function SessionExpiredDialog() {
   const translate = useTranslate();
-  const queryClient = useQueryClient();
   const signOut = useSignOut();
   const {email} = useStaffSession();
-  const retryFailedQueries = () =>
-    queryClient.refetchQueries({
-      type: 'active',
-      predicate: query => query.state.status === 'error',
-    });
   return (
     <Dialog
       open

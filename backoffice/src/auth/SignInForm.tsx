@@ -59,6 +59,7 @@ export function SignInForm({email, onSubmit}: SignInFormProps) {
           source="password"
           label="signIn.password"
           autoComplete="current-password"
+          autoFocus={Boolean(email)}
         />
       </ActionForm>
     );
@@ -85,7 +86,7 @@ export function SignInForm({email, onSubmit}: SignInFormProps) {
           autoFocus
         />
       </ActionForm>
-      <Stack direction="row" justifyContent="space-between">
+      <Stack direction="row" justifyContent="space-between" flexWrap="wrap">
         <Button onClick={() => setCredentials(null)}>
           {translate('common.back')}
         </Button>

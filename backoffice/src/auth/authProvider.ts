@@ -27,15 +27,14 @@ export function createAuthProvider(resources: FeatureResource[]): AuthProvider {
       }
     },
 
+    // Any other failure says nothing about the session, so ConsoleLayout shows it with a retry button.
     async checkAuth() {
-      // `message: false` opens the sign-in page without an error notification.
-      await queryClient
-        .ensureQueryData(sessionQuery)
-        .catch((error: unknown) =>
-          Promise.reject(
-            hasErrorCode(error, 'unauthenticated') ? {message: false} : error,
-          ),
-        );
+      await queryClient.ensureQueryData(sessionQuery).catch((error: unknown) =>
+        // `message: false` opens the sign-in page without an error notification.
+        hasErrorCode(error, 'unauthenticated')
+          ? Promise.reject({message: false})
+          : undefined,
+      );
     },
 
     // An ended session opens SessionExpiredDialog instead of leaving the page.

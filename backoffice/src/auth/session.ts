@@ -1,3 +1,4 @@
+import type {Language} from '@michikusa/core/contract/fields';
 import type {StaffRole} from '@michikusa/core/contract/route';
 import {
   staffSessionRoutes,
@@ -48,6 +49,10 @@ export function useStaffSession(): StaffSession {
     throw new Error('useStaffSession was called outside ConsoleLayout');
   }
   return session;
+}
+
+export function getCityName({city}: StaffSession, language: Language) {
+  return (language === 'en' && city?.nameEn) || city?.name;
 }
 
 export function useHasRole(roles: readonly StaffRole[]): boolean {

@@ -1,4 +1,4 @@
-import {Box} from '@mui/material';
+import {Box, useTheme} from '@mui/material';
 import type {ReactNode} from 'react';
 
 interface ColumnsProps {
@@ -8,18 +8,19 @@ interface ColumnsProps {
   children: ReactNode;
 }
 
-/** Equal columns that wrap as the page narrows. */
+/** Equal columns that wrap as the page narrows or the text grows. */
 export function Columns({
   minColumnWidth = 220,
   rowGap = 2,
   children,
 }: ColumnsProps) {
+  const {typography} = useTheme();
   return (
     <Box
       display="grid"
       columnGap={2}
       rowGap={rowGap}
-      gridTemplateColumns={`repeat(auto-fit, minmax(min(${minColumnWidth}px, 100%), 1fr))`}
+      gridTemplateColumns={`repeat(auto-fit, minmax(min(${typography.pxToRem(minColumnWidth)}, 100%), 1fr))`}
     >
       {children}
     </Box>

@@ -50,7 +50,7 @@ export function Page({
             <ArrowBack />
           </IconButton>
         )}
-        <Box flex="1 1 220px" minWidth={0}>
+        <Box flex="1 1 14rem" minWidth={0}>
           <Typography variant="h1" ref={headingRef} tabIndex={-1}>
             {heading}
           </Typography>

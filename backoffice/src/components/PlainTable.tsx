@@ -48,6 +48,7 @@ export function PlainTable<Row>({label, columns, rows}: PlainTableProps<Row>) {
                 <TableCell
                   key={column.label}
                   align={column.align}
+                  data-label={translate(column.label)}
                   {...(columnIndex === 0 && {component: 'th', scope: 'row'})}
                 >
                   {column.render(row)}

@@ -7,14 +7,19 @@ import {
   Stack,
   Typography,
 } from '@mui/material';
-import type {ReactNode} from 'react';
+import {useId, type ReactNode} from 'react';
 import {useTranslate} from 'react-admin';
+import {retryFailedQueries} from '../api/queryClient';
 
 export function LoadingState() {
   const translate = useTranslate();
+  const labelId = useId();
   return (
-    <Stack alignItems="center" p={6}>
-      <CircularProgress aria-label={translate('ra.page.loading')} />
+    <Stack alignItems="center" gap={2} px={2} py={6}>
+      <CircularProgress aria-labelledby={labelId} />
+      <Typography id={labelId} color="textSecondary">
+        {translate('common.loading')}
+      </Typography>
     </Stack>
   );
 }
@@ -45,7 +50,11 @@ interface ErrorAlertProps {
   onRetry?: () => unknown;
 }
 
-/** Renders nothing while `error` is null. */
+function scrollIntoView(element: HTMLElement | null): void {
+  element?.scrollIntoView({block: 'nearest'});
+}
+
+/** Renders nothing while `error` is null. Without `onRetry` it answers an action, so it scrolls into view. */
 export function ErrorAlert({error, onRetry}: ErrorAlertProps) {
   const translate = useTranslate();
   const retryButton = onRetry && (
@@ -54,21 +63,25 @@ export function ErrorAlert({error, onRetry}: ErrorAlertProps) {
     </Button>
   );
   return error ? (
-    <Alert severity="error" action={retryButton}>
+    <Alert
+      severity="error"
+      action={retryButton}
+      ref={onRetry ? undefined : scrollIntoView}
+    >
       {error.message}
     </Alert>
   ) : null;
 }
 
 interface QueryStateProps<Data> {
-  query: {data: Data | undefined; error: Error | null; refetch: () => unknown};
+  query: {data: Data | undefined; error: Error | null};
   children: (data: Data) => ReactNode;
 }
 
 /** Shows a query's loading state, its error with a retry button, or its data. */
 export function QueryState<Data>({query, children}: QueryStateProps<Data>) {
   if (query.error) {
-    return <ErrorAlert error={query.error} onRetry={query.refetch} />;
+    return <ErrorAlert error={query.error} onRetry={retryFailedQueries} />;
   }
   return query.data === undefined ? <LoadingState /> : children(query.data);
 }

@@ -24,7 +24,7 @@ export function SectionCard({
       sx={{p: {xs: 2, md: 3}}}
     >
       <Stack direction="row" alignItems="center" flexWrap="wrap" gap={1}>
-        <Box flex="1 1 200px">
+        <Box flex="1 1 12.5rem" minWidth={0}>
           <Typography variant="h2" id={headingId}>
             {translate(title)}
           </Typography>

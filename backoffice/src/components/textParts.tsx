@@ -13,7 +13,7 @@ export function LabelledValue({
         {translate(label)}
       </Typography>
       <Typography component="dd" fontWeight="bold" mt={0.25}>
-        {children ?? translate('common.unspecified')}
+        {children ?? translate('common.notEntered')}
       </Typography>
     </Box>
   );

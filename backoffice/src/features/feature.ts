@@ -33,7 +33,7 @@ export interface FeatureResource extends ResourceProps {
   routes: ResourceRoutes;
 }
 
-export interface FeaturePage {
+interface FeaturePage {
   path: string;
   component: ComponentType;
   roles: readonly StaffRole[];
@@ -63,8 +63,6 @@ export interface Feature {
   /** Pages that need no sign-in. */
   publicPages?: Omit<FeaturePage, 'roles'>[];
   extensions?: ResourceExtension[];
-  /** The page at `/`. Other roles are sent to their first menu item. */
-  dashboard?: Omit<FeaturePage, 'path'>;
 }
 
 export const FeaturesContext = createContext<Feature[]>([]);

@@ -43,7 +43,13 @@ export function ActionForm<Values extends FieldValues>({
       >
         {children}
         <ErrorAlert error={submission.error} />
-        <Stack direction="row" justifyContent="end" gap={1} mt={1.5}>
+        <Stack
+          direction="row"
+          justifyContent="end"
+          flexWrap="wrap"
+          gap={1}
+          mt={1.5}
+        >
           {onCancel && (
             <Button onClick={onCancel}>{translate('ra.action.cancel')}</Button>
           )}

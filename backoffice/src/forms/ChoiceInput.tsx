@@ -1,7 +1,10 @@
 import {TextField} from '@mui/material';
-import {useInput, useTranslate, type InputProps} from 'react-admin';
+import {FieldTitle, useInput, useTranslate, type InputProps} from 'react-admin';
 
-interface ChoiceInputProps extends Pick<InputProps, 'source' | 'onChange'> {
+interface ChoiceInputProps extends Pick<
+  InputProps,
+  'source' | 'isRequired' | 'onChange'
+> {
   label: string;
   choices: {id: string; name: string}[];
   /** The label of an extra choice whose value is null. */
@@ -16,7 +19,7 @@ export function ChoiceInput({
   ...inputProps
 }: ChoiceInputProps) {
   const translate = useTranslate();
-  const {id, field, fieldState} = useInput(inputProps);
+  const {id, field, fieldState, isRequired} = useInput(inputProps);
   const {ref, ...fieldProps} = field;
   return (
     <TextField
@@ -24,7 +27,7 @@ export function ChoiceInput({
       id={id}
       {...fieldProps}
       inputRef={ref}
-      label={translate(label)}
+      label={<FieldTitle label={label} isRequired={isRequired} />}
       error={fieldState.invalid}
       helperText={fieldState.error?.message ?? ' '}
       slotProps={{select: {native: true}}}

@@ -100,18 +100,23 @@ export function ItemList({
               <Typography variant="h3" mr={1}>
                 {item}
               </Typography>
-              <Box flex={1}>{renderSummary?.(index)}</Box>
-              {!isLocked &&
-                getControls(index).map(({label, icon, isEnabled, onClick}) => (
-                  <IconButton
-                    key={label}
-                    aria-label={translate(label, {item})}
-                    disabled={!isEnabled}
-                    onClick={onClick}
-                  >
-                    {icon}
-                  </IconButton>
-                ))}
+              <Box flexGrow={1}>{renderSummary?.(index)}</Box>
+              {!isLocked && (
+                <div>
+                  {getControls(index).map(
+                    ({label, icon, isEnabled, onClick}) => (
+                      <IconButton
+                        key={label}
+                        aria-label={translate(label, {item})}
+                        disabled={!isEnabled}
+                        onClick={onClick}
+                      >
+                        {icon}
+                      </IconButton>
+                    ),
+                  )}
+                </div>
+              )}
             </Stack>
             {children(`${list.source}.${index}`, index)}
           </Paper>

@@ -6,18 +6,32 @@ import {ConfirmDialog} from '../components/ConfirmDialog';
 import type {ActionFormProps} from './ActionForm';
 import {FormDialog} from './FormDialog';
 
-function useSavedCallback(): () => void {
+/** The `buttonProps` of a page's main action. */
+export const PRIMARY_BUTTON_PROPS = {
+  variant: 'contained',
+  size: 'medium',
+} as const;
+
+interface ActionButtonProps {
+  successMessage?: string;
+  buttonProps?: ButtonProps;
+}
+
+function useSavedCallback(successMessage = 'form.saved'): () => void {
   const notify = useNotify();
   const refresh = useRefresh();
   return () => {
-    notify('form.saved');
+    notify(successMessage);
     refresh();
   };
 }
 
-interface ConfirmButtonProps extends Pick<ButtonProps, 'variant'> {
+interface ConfirmButtonProps extends ActionButtonProps {
+  /** Also the default of `title` and `confirmLabel`. */
   label: string;
+  title?: string;
   message: string;
+  confirmLabel?: string;
   onConfirm: () => Promise<unknown>;
   children?: ReactNode;
 }
@@ -25,28 +39,29 @@ interface ConfirmButtonProps extends Pick<ButtonProps, 'variant'> {
 /** Asks before calling `onConfirm`, and then refreshes the page's queries. */
 export function ConfirmButton({
   label,
-  variant = 'outlined',
+  successMessage,
+  buttonProps,
   onConfirm,
   ...dialogProps
 }: ConfirmButtonProps) {
   const translate = useTranslate();
-  const handleSaved = useSavedCallback();
+  const handleSaved = useSavedCallback(successMessage);
   const [isOpen, setIsOpen] = useState(false);
   return (
     <>
       <Button
         size="small"
-        variant={variant}
-        sx={{whiteSpace: 'nowrap'}}
+        variant="outlined"
+        {...buttonProps}
         onClick={() => setIsOpen(true)}
       >
         {translate(label)}
       </Button>
       {isOpen && (
         <ConfirmDialog
-          {...dialogProps}
           title={label}
           confirmLabel={label}
+          {...dialogProps}
           onConfirm={() => onConfirm().then(handleSaved)}
           onClose={() => setIsOpen(false)}
         />
@@ -55,35 +70,32 @@ export function ConfirmButton({
   );
 }
 
-interface FormButtonProps<Values extends FieldValues> extends Omit<
-  ActionFormProps<Values>,
-  'onCancel'
-> {
+interface FormButtonProps<Values extends FieldValues>
+  extends ActionButtonProps, Omit<ActionFormProps<Values>, 'onCancel'> {
   title: string;
   /** The button's visible text, where `title` is too long for it. */
   label?: string;
   description: string;
-  buttonProps?: ButtonProps;
 }
 
 /** Opens a form whose values include a new `id`, which a retry from the same form sends again. */
 export function FormButton<Values extends FieldValues>({
   title,
   label = title,
+  successMessage,
   buttonProps,
   defaultValues,
   onSubmit,
   ...dialogProps
 }: FormButtonProps<Values>) {
   const translate = useTranslate();
-  const handleSaved = useSavedCallback();
+  const handleSaved = useSavedCallback(successMessage);
   const [requestId, setRequestId] = useState<string | null>(null);
   return (
     <>
       <Button
         size="small"
         variant="outlined"
-        aria-label={translate(title)}
         {...buttonProps}
         onClick={() => setRequestId(crypto.randomUUID())}
       >

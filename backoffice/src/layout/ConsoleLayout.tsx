@@ -10,18 +10,19 @@ import {
 } from '@mui/material';
 import {useQuery} from '@tanstack/react-query';
 import {Suspense, useRef, useState, type PropsWithChildren} from 'react';
-import {useTranslate} from 'react-admin';
+import {useRefresh, useTranslate} from 'react-admin';
 import {Navigate, useLocation} from 'react-router-dom';
-import {SessionContext, sessionQuery} from '../auth/session';
+import {getCityName, SessionContext, sessionQuery} from '../auth/session';
 import {SessionExpiredDialog} from '../auth/SessionExpiredDialog';
-import {LoadingState} from '../components/QueryState';
+import {ErrorAlert, LoadingState} from '../components/QueryState';
 import {SETUP_PATH} from '../features/feature';
 import {useLanguage} from '../i18n/useLanguage';
 import {AccountMenu} from './AccountMenu';
 import {Navigation} from './Navigation';
 import {PreferenceButtons} from './PreferenceButtons';
+import {PublicPage} from './PublicPage';
 
-const DRAWER_STYLE = {width: 264, flexShrink: 0};
+const DRAWER_STYLE = {width: '16.5rem', maxWidth: '88vw', flexShrink: 0};
 const SKIP_BUTTON_STYLE = {
   position: 'fixed',
   top: -100,
@@ -33,8 +34,9 @@ const SKIP_BUTTON_STYLE = {
 export function ConsoleLayout({children}: PropsWithChildren) {
   const translate = useTranslate();
   const language = useLanguage();
+  const refresh = useRefresh();
   const {pathname} = useLocation();
-  const {data: session} = useQuery(sessionQuery);
+  const {data: session, error} = useQuery(sessionQuery);
   const isWide = useMediaQuery(theme => theme.breakpoints.up('md'), {
     noSsr: true,
   });
@@ -43,7 +45,13 @@ export function ConsoleLayout({children}: PropsWithChildren) {
   const closeMenu = () => setIsMenuOpen(false);
 
   if (!session) {
-    return <LoadingState />;
+    return error ? (
+      <PublicPage title="errorPages.unavailableTitle">
+        <ErrorAlert error={error} onRetry={refresh} />
+      </PublicPage>
+    ) : (
+      <LoadingState />
+    );
   }
   if (!session.city && pathname !== SETUP_PATH) {
     return <Navigate replace to={SETUP_PATH} />;
@@ -76,7 +84,7 @@ export function ConsoleLayout({children}: PropsWithChildren) {
         <Box
           flex={1}
           minWidth={0}
-          maxWidth={1360}
+          maxWidth="85rem"
           mx="auto"
           px={{xs: 2, md: 4}}
         >
@@ -85,7 +93,7 @@ export function ConsoleLayout({children}: PropsWithChildren) {
             direction="row"
             alignItems="center"
             flexWrap="wrap"
-            gap={1}
+            gap={{sm: 1}}
             py={2}
           >
             {!isWide && (
@@ -97,8 +105,7 @@ export function ConsoleLayout({children}: PropsWithChildren) {
               </IconButton>
             )}
             <Typography fontWeight="bold" color="textSecondary" flexGrow={1}>
-              {(language === 'en' && session.city?.nameEn) ||
-                session.city?.name}
+              {getCityName(session, language)}
             </Typography>
             <PreferenceButtons />
             <AccountMenu />

@@ -7,7 +7,7 @@ import {useDocumentMetadata} from './useDocumentMetadata';
 
 interface PublicPageProps {
   title: string;
-  description: string;
+  description?: string;
   children: ReactNode;
 }
 
@@ -22,16 +22,18 @@ export function PublicPage({title, description, children}: PublicPageProps) {
       </Stack>
       <Card
         component="main"
-        sx={{maxWidth: 450, mx: 'auto', mt: '8vh', p: {xs: 2.5, sm: 4}}}
+        sx={{maxWidth: '28rem', mx: 'auto', mt: '8vh', p: {xs: 2.5, sm: 4}}}
       >
         <Stack gap={2}>
           <Brand />
           <Typography variant="h1" mt={1}>
             {translate(title)}
           </Typography>
-          <Typography color="textSecondary">
-            {translate(description)}
-          </Typography>
+          {description && (
+            <Typography color="textSecondary">
+              {translate(description)}
+            </Typography>
+          )}
           {children}
         </Stack>
       </Card>

@@ -1,4 +1,3 @@
-import {Box} from '@mui/material';
 import {useFieldValue} from 'react-admin';
 import {useFormatters} from '../i18n/useFormatters';
 
@@ -6,8 +5,6 @@ export function JapanDateTimeField({source}: {source: string}) {
   const {formatDateTime} = useFormatters();
   const timestamp: string | null = useFieldValue({source});
   return timestamp ? (
-    <Box component="time" dateTime={timestamp} whiteSpace="nowrap">
-      {formatDateTime(timestamp)}
-    </Box>
+    <time dateTime={timestamp}>{formatDateTime(timestamp)}</time>
   ) : null;
 }

@@ -1,10 +1,8 @@
-import {DEFAULT_PAGE_SIZE} from '@michikusa/core/contract/staff/lists';
 import Add from '@mui/icons-material/Add';
 import {Button, Card} from '@mui/material';
 import type {ReactNode} from 'react';
 import {
   FilterLiveForm,
-  ListBase,
   useResourceContext,
   useTranslate,
   type ListControllerProps,
@@ -14,6 +12,7 @@ import {Link} from 'react-router-dom';
 import {Columns} from '../components/Columns';
 import {Page, type PageProps} from '../components/Page';
 import {ExtensionSlot} from '../features/ExtensionSlot';
+import {PagedList} from './PagedList';
 import {PagedTable} from './PagedTable';
 
 interface ListPageProps
@@ -29,7 +28,7 @@ interface ListPageProps
   filters?: ReactNode;
 }
 
-/** A resource's paged list. `children` are `DataTable.Col` elements. */
+/** A resource's paged list. `children` are `TableColumn` elements. */
 export function ListPage({
   title,
   description,
@@ -60,8 +59,7 @@ export function ListPage({
     </>
   );
   return (
-    // Search text can be a walker's contact, so it is kept out of local storage.
-    <ListBase perPage={DEFAULT_PAGE_SIZE} storeKey={false} {...listProps}>
+    <PagedList {...listProps}>
       <Page
         title={title}
         description={description}
@@ -79,6 +77,6 @@ export function ListPage({
           <PagedTable emptyMessage={emptyMessage}>{children}</PagedTable>
         </Card>
       </Page>
-    </ListBase>
+    </PagedList>
   );
 }

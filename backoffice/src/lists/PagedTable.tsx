@@ -5,6 +5,7 @@ import {
 import {TableContainer} from '@mui/material';
 import type {ReactNode} from 'react';
 import {DataTable, Pagination, useListContext} from 'react-admin';
+import {retryFailedQueries} from '../api/queryClient';
 import {EmptyState, ErrorAlert, LoadingState} from '../components/QueryState';
 
 interface PagedTableProps {
@@ -12,11 +13,11 @@ interface PagedTableProps {
   children: ReactNode;
 }
 
-/** The rows, states and pagination of the enclosing `ListBase`. */
+/** The rows, states and pagination of the enclosing `PagedList`. */
 export function PagedTable({emptyMessage, children}: PagedTableProps) {
-  const {data, error, refetch, filterValues} = useListContext();
+  const {data, error, filterValues} = useListContext();
   if (error) {
-    return <ErrorAlert error={error} onRetry={refetch} />;
+    return <ErrorAlert error={error} onRetry={retryFailedQueries} />;
   }
   if (!data) {
     return <LoadingState />;

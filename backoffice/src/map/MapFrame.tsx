@@ -25,6 +25,7 @@ export const MapFrame = styled('div')(({theme: {palette, typography}}) => ({
     textShadow: `0 0 3px ${palette.background.paper}`,
     pointerEvents: 'none',
   },
+  '.leaflet-control-scale': {fontSize: 12},
   '.map-pin': {
     display: 'grid',
     placeItems: 'center',

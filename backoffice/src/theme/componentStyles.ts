@@ -6,6 +6,7 @@ const PILL_RADIUS = 999;
 const STATUS_TONES = ['info', 'success', 'warning', 'error'] as const;
 
 export function createComponentStyles({
+  breakpoints,
   palette,
 }: Theme): ThemeOptions['components'] {
   const isDark = palette.mode === 'dark';
@@ -28,6 +29,10 @@ export function createComponentStyles({
           backgroundRepeat: 'no-repeat',
           overflowWrap: 'break-word',
           wordBreak: 'auto-phrase',
+        },
+        // Lets a flex item shrink below its longest phrase. A table would collapse its columns instead.
+        ':is(.MuiTypography-root, .MuiButton-root):not(table *)': {
+          overflowWrap: 'anywhere',
         },
         ':focus-visible': focusRing,
         'main:focus, h1:focus': {outline: 'none'},
@@ -71,14 +76,28 @@ export function createComponentStyles({
     },
     MuiDialog: {
       defaultProps: {fullWidth: true},
-      styleOverrides: {paper: {borderRadius: CARD_RADIUS}},
+      styleOverrides: {
+        paper: {
+          borderRadius: CARD_RADIUS,
+          [breakpoints.down('sm')]: {margin: 8, width: '100%'},
+        },
+      },
     },
     MuiDialogTitle: {styleOverrides: {root: {paddingTop: 24}}},
-    MuiDialogActions: {styleOverrides: {root: {padding: '0 24px 20px'}}},
+    // The whole dialog scrolls, so that large text is not squeezed between its title and its buttons.
+    MuiDialogContent: {
+      styleOverrides: {root: {flex: 'none', overflowY: 'visible'}},
+    },
+    MuiDialogActions: {
+      styleOverrides: {
+        root: {padding: '0 24px 20px', flexWrap: 'wrap', rowGap: 8},
+      },
+    },
     MuiAlert: {
       styleOverrides: {
-        root: {alignItems: 'center'},
-        action: {paddingTop: 0, flexShrink: 0},
+        root: {alignItems: 'center', flexWrap: 'wrap'},
+        message: {flex: '1 1 11rem'},
+        action: {paddingTop: 0},
       },
     },
     MuiAvatar: {
@@ -92,6 +111,8 @@ export function createComponentStyles({
     MuiChip: {
       styleOverrides: {
         root: {
+          height: 'auto',
+          minHeight: '1.5rem',
           fontWeight: 700,
           variants: STATUS_TONES.map(color => ({
             props: {color, variant: 'filled'},
@@ -101,24 +122,16 @@ export function createComponentStyles({
             },
           })),
         },
+        label: {[breakpoints.down('md')]: {whiteSpace: 'normal'}},
       },
     },
     MuiTabs: {
+      defaultProps: {variant: 'scrollable', allowScrollButtonsMobile: true},
       styleOverrides: {
         indicator: {
           height: 4,
           borderRadius: PILL_RADIUS,
           backgroundColor: palette.fills.lime,
-        },
-      },
-    },
-    MuiTableCell: {
-      styleOverrides: {
-        root: {paddingInline: 12, borderColor: palette.divider},
-        head: {
-          color: palette.text.secondary,
-          whiteSpace: 'nowrap',
-          '&&&': {backgroundColor: 'transparent'},
         },
       },
     },

@@ -59,10 +59,16 @@ export function createInputStyles({
         },
       },
     },
+    MuiNativeSelect: {
+      styleOverrides: {
+        select: {textOverflow: 'ellipsis', '&&&': {paddingRight: '2rem'}},
+      },
+    },
+    MuiFormControlLabel: {styleOverrides: {label: {paddingBlock: 4}}},
     MuiFormHelperText: {
       styleOverrides: {
         root: {
-          margin: '4px 0 6px',
+          margin: '4px 0 10px',
           '&.Mui-disabled': {color: palette.text.secondary},
         },
       },

@@ -6,6 +6,7 @@ import {
 import {createTheme, type PaletteMode, type Theme} from '@mui/material';
 import {createComponentStyles} from './componentStyles';
 import {createInputStyles} from './inputStyles';
+import {createTableStyles} from './tableStyles';
 
 type Fills = Record<Hue, string>;
 
@@ -33,6 +34,11 @@ function createConsoleTheme(mode: PaletteMode): Theme {
     NEUTRAL_COLORS[role][isDark ? 'dark' : 'DEFAULT'];
   const getAccent = (hue: Hue) => ({main: HUE_RAMPS[hue][isDark ? 300 : 700]});
   const theme = createTheme({
+    // MUI's breakpoints in em, so that larger text in the browser gets the narrower layout.
+    breakpoints: {
+      unit: 'em',
+      values: {xs: 0, sm: 37.5, md: 56.25, lg: 75, xl: 96},
+    },
     palette: {
       mode,
       contrastThreshold: 4.5,
@@ -60,7 +66,11 @@ function createConsoleTheme(mode: PaletteMode): Theme {
     },
   });
   return createTheme(theme, {
-    components: {...createComponentStyles(theme), ...createInputStyles(theme)},
+    components: {
+      ...createComponentStyles(theme),
+      ...createInputStyles(theme),
+      ...createTableStyles(theme),
+    },
   });
 }
 

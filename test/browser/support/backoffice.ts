@@ -29,6 +29,12 @@ export async function openBackoffice(
   return member;
 }
 
+export function listLinkedPaths(page) {
+  return page
+    .locator('a[href^="#/"]')
+    .evaluateAll(links => links.map(link => link.hash.slice(1)));
+}
+
 export function clickButton(scope, name) {
   return scope.getByRole('button', {name, exact: true}).click();
 }

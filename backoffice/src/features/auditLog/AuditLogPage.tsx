@@ -4,15 +4,16 @@ import {
 } from '@michikusa/core/contract/staff/auditLog';
 import {Link} from '@mui/material';
 import {useQuery} from '@tanstack/react-query';
-import {DataTable, DateInput, useListContext, useTranslate} from 'react-admin';
+import {DateInput, useListContext, useTranslate} from 'react-admin';
 import {Link as RouterLink} from 'react-router-dom';
 import {createApi} from '../../api/client';
-import {CsvDownloadButton} from '../../components/CsvDownloadButton';
+import {DownloadButton} from '../../components/DownloadButton';
 import {ChoiceInput} from '../../forms/ChoiceInput';
 import {useLanguage} from '../../i18n/useLanguage';
 import {JapanDateTimeField} from '../../lists/JapanDateTimeField';
 import {ListPage} from '../../lists/ListPage';
 import {SearchFilter} from '../../lists/SearchFilter';
+import {TableColumn} from '../../lists/tableColumns';
 import {AuditDetails} from './AuditDetails';
 
 const auditLogApi = createApi(auditLogRoutes);
@@ -45,7 +46,7 @@ function AuditExportButton() {
   const {filterValues} = useListContext();
   const language = useLanguage();
   return (
-    <CsvDownloadButton
+    <DownloadButton
       route={auditLogRoutes.exportCsv}
       query={{...filterValues, language}}
     />
@@ -56,7 +57,7 @@ export function AuditLogPage() {
   const translate = useTranslate();
   const renderTarget = ({targetLabel, walkerId}: AuditRecord) => (
     <>
-      <div>{targetLabel}</div>
+      {targetLabel && <div>{targetLabel}</div>}
       {walkerId && (
         <Link component={RouterLink} to={`/walkers/${walkerId}/show`}>
           {translate('auditLog.openWalker')}
@@ -73,24 +74,21 @@ export function AuditLogPage() {
       actions={<AuditExportButton />}
       filters={<AuditFilters />}
     >
-      <DataTable.Col
+      <TableColumn
         source="createdAt"
         label="auditLog.time"
         field={JapanDateTimeField}
       />
-      <DataTable.Col<AuditRecord>
+      <TableColumn<AuditRecord>
         label="auditLog.staff"
         render={event => event.staffName ?? translate('auditLog.operator')}
       />
-      <DataTable.Col<AuditRecord>
+      <TableColumn<AuditRecord>
         label="auditLog.action"
         render={event => translate(`auditActions.${event.action}`)}
       />
-      <DataTable.Col<AuditRecord>
-        label="auditLog.target"
-        render={renderTarget}
-      />
-      <DataTable.Col<AuditRecord>
+      <TableColumn<AuditRecord> label="auditLog.target" render={renderTarget} />
+      <TableColumn<AuditRecord>
         label="auditLog.details"
         sx={{width: '30%', minWidth: 180, overflowWrap: 'anywhere'}}
         render={event => <AuditDetails details={event.details} />}

@@ -92,7 +92,11 @@ function SetupWizard() {
       >
         {SETTINGS_SECTIONS.map(({name}, index) => (
           <Step key={name} aria-current={index === stepIndex && 'step'}>
-            <StepLabel>{translate(`citySettings.sections.${name}`)}</StepLabel>
+            <StepLabel
+              slotProps={{label: {sx: {display: {xs: 'none', sm: 'block'}}}}}
+            >
+              {translate(`citySettings.sections.${name}`)}
+            </StepLabel>
           </Step>
         ))}
       </Stepper>

@@ -1,8 +1,6 @@
 import FileDownloadOutlined from '@mui/icons-material/FileDownloadOutlined';
-import {Button} from '@mui/material';
-import {useState} from 'react';
 import {downloadCSV, useListContext, useTranslate} from 'react-admin';
-import {ConfirmDialog} from '../../components/ConfirmDialog';
+import {ConfirmButton} from '../../forms/actionButtons';
 import {useLanguage} from '../../i18n/useLanguage';
 import {prizeApi} from './drawApi';
 
@@ -10,34 +8,26 @@ import {prizeApi} from './drawApi';
 export function DispatchListButton() {
   const translate = useTranslate();
   const language = useLanguage();
-  const {filterValues, refetch} = useListContext();
-  const [isOpen, setIsOpen] = useState(false);
+  const {filterValues, total} = useListContext();
 
   async function downloadDispatchList() {
     const csv = await prizeApi.exportCsv({body: {...filterValues, language}});
     // Decoding the reply removed the byte order mark that Excel needs.
     downloadCSV(`\ufeff${csv}`, translate('prizes.exportFileName'));
-    await refetch();
   }
 
   return (
-    <>
-      <Button
-        variant="outlined"
-        startIcon={<FileDownloadOutlined />}
-        onClick={() => setIsOpen(true)}
-      >
-        {translate('prizes.export')}
-      </Button>
-      {isOpen && (
-        <ConfirmDialog
-          title="prizes.export"
-          message="prizes.exportMessage"
-          confirmLabel="common.downloadCsv"
-          onConfirm={downloadDispatchList}
-          onClose={() => setIsOpen(false)}
-        />
-      )}
-    </>
+    <ConfirmButton
+      label="prizes.export"
+      message="prizes.exportMessage"
+      confirmLabel="common.downloadCsv"
+      successMessage="prizes.exported"
+      buttonProps={{
+        size: 'medium',
+        startIcon: <FileDownloadOutlined />,
+        disabled: !total,
+      }}
+      onConfirm={downloadDispatchList}
+    />
   );
 }

@@ -1,11 +1,11 @@
 import {REWARD_STATUSES} from '@michikusa/core/contract/rewards';
 import type {DrawListItem} from '@michikusa/core/contract/staff/draws';
-import {DataTable} from 'react-admin';
 import {ChoiceInput} from '../../forms/ChoiceInput';
 import {JapanDateTimeField} from '../../lists/JapanDateTimeField';
 import {ListPage} from '../../lists/ListPage';
 import {RecordLinkField} from '../../lists/RecordLinkField';
 import {SearchFilter} from '../../lists/SearchFilter';
+import {NumberColumn, TableColumn} from '../../lists/tableColumns';
 import {DrawStatusChip} from './statusChips';
 
 const STATUS_CHOICES = REWARD_STATUSES.map(id => ({
@@ -32,26 +32,22 @@ export function DrawListPage() {
         </>
       }
     >
-      <DataTable.Col source="title" label="draws.reward">
+      <TableColumn source="title" label="draws.reward">
         <RecordLinkField source="title" page="show" />
-      </DataTable.Col>
-      <DataTable.Col<DrawListItem>
+      </TableColumn>
+      <TableColumn<DrawListItem>
         source="priority"
         label="draws.status"
         render={draw => <DrawStatusChip status={draw.status} />}
       />
-      <DataTable.Col
+      <TableColumn
         source="drawAt"
         label="fields.drawAt"
         field={JapanDateTimeField}
       />
-      <DataTable.NumberCol source="entrantCount" label="draws.entrantCount" />
-      <DataTable.NumberCol
-        source="ticketCount"
-        label="draws.tickets"
-        disableSort
-      />
-      <DataTable.NumberCol
+      <NumberColumn source="entrantCount" label="draws.entrantCount" />
+      <NumberColumn source="ticketCount" label="draws.tickets" disableSort />
+      <NumberColumn
         source="winnerCount"
         label="fields.winnerCount"
         disableSort

@@ -1,10 +1,11 @@
 import type {DrawDetail, Entrant} from '@michikusa/core/contract/staff/draws';
-import {DEFAULT_PAGE_SIZE} from '@michikusa/core/contract/staff/lists';
-import {DataTable, FilterLiveForm, ListBase, Translate} from 'react-admin';
+import {FilterLiveForm, Translate} from 'react-admin';
 import {SectionCard} from '../../components/SectionCard';
 import {StatusChip} from '../../components/StatusChip';
+import {PagedList} from '../../lists/PagedList';
 import {PagedTable} from '../../lists/PagedTable';
 import {SearchFilter} from '../../lists/SearchFilter';
+import {TableColumn} from '../../lists/tableColumns';
 import {PrizeStatusChip} from './statusChips';
 
 function renderResult({result, isEligible, prizeStatus}: Entrant) {
@@ -20,14 +21,12 @@ export function EntrantsCard({draw}: {draw: DrawDetail}) {
   const isDrawn = draw.status === 'drawn';
   return (
     <SectionCard title="draws.entrants" description="draws.entrantsDescription">
-      <ListBase
+      <PagedList
         // The list reads `sort` only when it mounts.
         key={draw.status}
         resource="entrants"
         filter={{rewardId: draw.id}}
         sort={{field: isDrawn ? 'drawPosition' : 'id', order: 'ASC'}}
-        perPage={DEFAULT_PAGE_SIZE}
-        storeKey={false}
         disableSyncWithLocation
       >
         <FilterLiveForm>
@@ -35,13 +34,13 @@ export function EntrantsCard({draw}: {draw: DrawDetail}) {
         </FilterLiveForm>
         <PagedTable emptyMessage="draws.noEntrants">
           {isDrawn && (
-            <DataTable.Col source="drawPosition" label="draws.position" />
+            <TableColumn source="drawPosition" label="draws.position" />
           )}
-          <DataTable.Col source="id" label="draws.entryNumber" />
-          <DataTable.Col source="tickets" label="draws.tickets" />
-          <DataTable.Col<Entrant> label="draws.result" render={renderResult} />
+          <TableColumn source="id" label="draws.entryNumber" />
+          <TableColumn source="tickets" label="draws.tickets" />
+          <TableColumn<Entrant> label="draws.result" render={renderResult} />
           {isDrawn && (
-            <DataTable.Col<Entrant>
+            <TableColumn<Entrant>
               label="draws.delivery"
               render={({prizeStatus}) =>
                 prizeStatus && <PrizeStatusChip status={prizeStatus} />
@@ -49,7 +48,7 @@ export function EntrantsCard({draw}: {draw: DrawDetail}) {
             />
           )}
         </PagedTable>
-      </ListBase>
+      </PagedList>
     </SectionCard>
   );
 }

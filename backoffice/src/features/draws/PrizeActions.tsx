@@ -17,12 +17,7 @@ export function PrizeActions({prize, onShowAddress}: PrizeActionsProps) {
   return (
     <Stack direction="row" flexWrap="wrap" gap={1}>
       {hasAddress && (
-        <Button
-          size="small"
-          variant="outlined"
-          sx={{whiteSpace: 'nowrap'}}
-          onClick={onShowAddress}
-        >
+        <Button size="small" variant="outlined" onClick={onShowAddress}>
           {translate('prizes.showAddress')}
         </Button>
       )}
@@ -35,7 +30,7 @@ export function PrizeActions({prize, onShowAddress}: PrizeActionsProps) {
       )}
       {status === 'claimed' && (isDeleted || isAddressLocked) && (
         <ConfirmButton
-          variant="text"
+          buttonProps={{variant: 'text'}}
           label={`prizes.${releaseAction}`}
           message={`prizes.${releaseAction}Message`}
           onConfirm={() => prizeApi.release({params: {id}})}

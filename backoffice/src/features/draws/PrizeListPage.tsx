@@ -6,12 +6,13 @@ import type {
 import {MAX_PAGE_SIZE} from '@michikusa/core/contract/staff/lists';
 import {Stack, Typography} from '@mui/material';
 import {useState} from 'react';
-import {DataTable, useGetList, useTranslate} from 'react-admin';
+import {useGetList, useTranslate} from 'react-admin';
 import {StatusChip} from '../../components/StatusChip';
 import {ChoiceInput} from '../../forms/ChoiceInput';
 import {useFormatters} from '../../i18n/useFormatters';
 import {ListPage} from '../../lists/ListPage';
 import {SearchFilter} from '../../lists/SearchFilter';
+import {TableColumn} from '../../lists/tableColumns';
 import {AddressDialog} from './AddressDialog';
 import {DispatchListButton} from './DispatchListButton';
 import {PrizeActions} from './PrizeActions';
@@ -104,19 +105,19 @@ export function PrizeListPage() {
           </>
         }
       >
-        <DataTable.Col<StaffPrize>
+        <TableColumn<StaffPrize>
           label={<SelectAllCheckbox />}
           padding="checkbox"
           render={prize => <PrizeCheckbox prize={prize} />}
         />
-        <DataTable.Col source="title" label="draws.reward" />
-        <DataTable.Col source="entryNumber" label="draws.entryNumber" />
-        <DataTable.Col<StaffPrize>
+        <TableColumn source="title" label="draws.reward" />
+        <TableColumn source="entryNumber" label="draws.entryNumber" />
+        <TableColumn<StaffPrize>
           source="priority"
           label="draws.status"
           render={prize => <PrizeProgress prize={prize} />}
         />
-        <DataTable.Col<StaffPrize>
+        <TableColumn<StaffPrize>
           label="prizes.delivery"
           render={prize => (
             <PrizeActions

@@ -1,6 +1,6 @@
 import {drawRoutes} from '@michikusa/core/contract/draws';
 import type {DrawDetail} from '@michikusa/core/contract/staff/draws';
-import {CsvDownloadButton} from '../../components/CsvDownloadButton';
+import {DownloadButton} from '../../components/DownloadButton';
 import {SectionCard} from '../../components/SectionCard';
 import {ValueList} from './ValueList';
 
@@ -12,7 +12,7 @@ export function RecordCard({draw}: {draw: DrawDetail}) {
       description={summary ? 'draws.recordPublished' : 'draws.recordPending'}
       actions={
         summary && (
-          <CsvDownloadButton
+          <DownloadButton
             route={drawRoutes.downloadRecord}
             params={{id}}
             label="draws.downloadRecord"

@@ -23,7 +23,7 @@ export function ImportPage() {
     <Page title="imports.title" description="imports.description">
       <Tabs
         value={activeKind}
-        variant="scrollable"
+
         aria-label={translate('imports.kindTabs')}
       >
         {IMPORT_KINDS.map(kind => (

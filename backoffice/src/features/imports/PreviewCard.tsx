@@ -87,7 +87,7 @@ export function PreviewCard<Value extends {name: string}>({
       <Stack gap={2}>
         <Tabs
           value={section}
-          variant="scrollable"
+
           onChange={(_event, value: Section) => setSection(value)}
         >
           {SECTIONS.map(value => (

@@ -2,9 +2,10 @@ import type {PreviewRow} from '@michikusa/core/contract/staff/imports';
 import {Checkbox, TableCell, TableRow} from '@mui/material';
 import type {ReactNode} from 'react';
 import {useTranslate} from 'react-admin';
+import {SearchableTable} from '../../components/SearchableTable';
 import {StatusChip, type StatusTone} from '../../components/StatusChip';
 import {ChangeList} from './ChangeList';
-import {RowLocationCell, SearchableTable} from './SearchableTable';
+import {RowLocationCell} from './RowLocationCell';
 
 const TONE_BY_ACTION: Record<PreviewRow<unknown>['action'], StatusTone> = {
   add: 'success',

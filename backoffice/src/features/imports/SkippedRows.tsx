@@ -8,8 +8,9 @@ import {
 import {Button, Stack, TableCell, TableRow, Typography} from '@mui/material';
 import {useState} from 'react';
 import {useTranslate} from 'react-admin';
+import {SearchableTable} from '../../components/SearchableTable';
 import {useFormatters} from '../../i18n/useFormatters';
-import {RowLocationCell, SearchableTable} from './SearchableTable';
+import {RowLocationCell} from './RowLocationCell';
 
 type Preview = ImportPreview<{name: string}>;
 

@@ -39,7 +39,7 @@ export function ContentForm({kind, ...formProps}: ContentFormProps) {
           </Fieldset>
         </Box>
         {kind.isPublishable && (
-          <Box width={{lg: 324}} position={{lg: 'sticky'}} top={16}>
+          <Box width={{lg: '20.25rem'}} position={{lg: 'sticky'}} top={16}>
             <PublicationCard isLocked={lockMessage !== undefined} />
           </Box>
         )}

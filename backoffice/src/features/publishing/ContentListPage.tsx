@@ -3,13 +3,13 @@ import {
   type Publication,
   type PublicationStatus,
 } from '@michikusa/core/contract/staff/content';
-import {DataTable} from 'react-admin';
 import {StatusChip, type StatusTone} from '../../components/StatusChip';
 import {ChoiceInput} from '../../forms/ChoiceInput';
 import {JapanDateTimeField} from '../../lists/JapanDateTimeField';
 import {ListPage} from '../../lists/ListPage';
 import {RecordLinkField} from '../../lists/RecordLinkField';
 import {SearchFilter} from '../../lists/SearchFilter';
+import {NumberColumn, TableColumn} from '../../lists/tableColumns';
 import type {ContentKind} from './contentKind';
 
 const STATUS_TONES: Record<PublicationStatus, StatusTone> = {
@@ -51,14 +51,14 @@ export function ContentListPage({kind}: {kind: ContentKind}) {
         </>
       }
     >
-      <DataTable.Col
+      <TableColumn
         source={titleSource}
         label={`fields.${titleSource}`}
         field={RecordLinkField}
         sx={{minWidth: 180}}
       />
       {isPublishable && (
-        <DataTable.Col<Publication>
+        <TableColumn<Publication>
           label="fields.status"
           render={({status}) => (
             <StatusChip
@@ -69,14 +69,14 @@ export function ContentListPage({kind}: {kind: ContentKind}) {
         />
       )}
       {isPublishable && (
-        <DataTable.Col
+        <TableColumn
           source="publishAt"
           label="fields.publishAt"
           field={JapanDateTimeField}
         />
       )}
       {kind.columns}
-      <DataTable.NumberCol
+      <NumberColumn
         source="usageCount"
         label={`resources.${name}.usage`}
         disableSort

@@ -8,7 +8,7 @@ import {Page} from '../../components/Page';
 import {EmptyState, QueryState} from '../../components/QueryState';
 import {useFormatters} from '../../i18n/useFormatters';
 import {useLanguage} from '../../i18n/useLanguage';
-import {DueDrawsAlert} from '../draws/DueDrawsAlert';
+import {DrawReminders} from '../draws/DrawReminders';
 import {ReconciliationStatus} from '../reconciliation/ReconciliationStatus';
 import {DashboardReports} from './DashboardReports';
 import {RecomputeButton} from './RecomputeButton';
@@ -55,8 +55,8 @@ export function DashboardPage() {
       }
       actions={actions}
     >
-      <DueDrawsAlert />
-      <ReconciliationStatus />
+      <DrawReminders />
+      {!query.isError && <ReconciliationStatus />}
       <QueryState query={query}>
         {() =>
           dashboard ? (

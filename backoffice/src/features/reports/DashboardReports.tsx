@@ -9,7 +9,7 @@ import {IMPLAUSIBLE_DAILY_STEPS} from '@michikusa/core/rules/review';
 import {Box} from '@mui/material';
 import {useTranslate} from 'react-admin';
 import {Columns} from '../../components/Columns';
-import {CsvDownloadButton} from '../../components/CsvDownloadButton';
+import {DownloadButton} from '../../components/DownloadButton';
 import {StatCard} from '../../components/StatCard';
 import {useFormatters} from '../../i18n/useFormatters';
 import {useLanguage} from '../../i18n/useLanguage';
@@ -91,7 +91,7 @@ export function DashboardReports({dashboard}: {dashboard: Dashboard}) {
               table={reports[name]}
               chartStyle={REPORT_STYLES[name]}
               downloadButton={
-                <CsvDownloadButton
+                <DownloadButton
                   label="reports.csv"
                   route={reportRoutes.exportReport}
                   params={{name}}

@@ -96,7 +96,13 @@ export function ReportCard({
           <div>{translate('reports.hiddenNote', {limit: MIN_CELL_PEOPLE})}</div>
         )}
       </Typography>
-      <Stack direction="row" justifyContent="end" gap={1} mt={1.5}>
+      <Stack
+        direction="row"
+        justifyContent="end"
+        flexWrap="wrap"
+        gap={1}
+        mt={1.5}
+      >
         <Button
           startIcon={isTableShown ? <BarChart /> : <TableRowsOutlined />}
           onClick={() => setIsTableShown(!isTableShown)}

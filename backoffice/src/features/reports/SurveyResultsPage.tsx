@@ -6,7 +6,7 @@ import {Card} from '@mui/material';
 import {useQuery} from '@tanstack/react-query';
 import {useTranslate} from 'react-admin';
 import {useSearchParams} from 'react-router-dom';
-import {CsvDownloadButton} from '../../components/CsvDownloadButton';
+import {DownloadButton} from '../../components/DownloadButton';
 import {Page} from '../../components/Page';
 import {EmptyState, QueryState} from '../../components/QueryState';
 import {StatCard} from '../../components/StatCard';
@@ -93,7 +93,7 @@ export function SurveyResultsPage() {
         choices={surveys}
         onChange={survey => setSearchParams({survey}, {replace: true})}
       />
-      <CsvDownloadButton
+      <DownloadButton
         route={reportRoutes.exportSurveyResults}
         params={{id}}
         query={{language}}

@@ -7,7 +7,7 @@ import {MIN_CELL_PEOPLE} from '@michikusa/core/rules/suppression';
 import {List, ListItem} from '@mui/material';
 import {useInfiniteQuery} from '@tanstack/react-query';
 import {useTranslate} from 'react-admin';
-import {CsvDownloadButton} from '../../components/CsvDownloadButton';
+import {DownloadButton} from '../../components/DownloadButton';
 import {LoadMoreButton} from '../../components/LoadMoreButton';
 import {EmptyState, QueryState} from '../../components/QueryState';
 import {SectionCard} from '../../components/SectionCard';
@@ -61,7 +61,7 @@ export function TextAnswersCard({
   });
   const total = query.data?.pages[0]?.total;
   const downloadButton = (
-    <CsvDownloadButton
+    <DownloadButton
       label="reports.csv"
       route={reportRoutes.exportTextAnswers}
       params={params}

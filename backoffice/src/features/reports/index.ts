@@ -2,13 +2,11 @@ import {reportRoutes} from '@michikusa/core/contract/staff/reports';
 import InsightsOutlined from '@mui/icons-material/InsightsOutlined';
 import PollOutlined from '@mui/icons-material/PollOutlined';
 import type {Feature} from '../feature';
-import {DashboardPage} from './DashboardPage';
 import en from './en.json';
 import ja from './ja.json';
 import {SurveyResultsPage} from './SurveyResultsPage';
 import {SurveyResultsPanel} from './SurveyResultsPanel';
 
-const DASHBOARD_ROLES = reportRoutes.getDashboard.access;
 const SURVEY_RESULTS_PAGE = {
   path: '/survey-results',
   roles: reportRoutes.getSurveyResults.access,
@@ -22,7 +20,7 @@ export const reportsFeature: Feature = {
       path: '/',
       label: 'reports.title',
       icon: InsightsOutlined,
-      roles: DASHBOARD_ROLES,
+      roles: reportRoutes.getDashboard.access,
     },
     {
       ...SURVEY_RESULTS_PAGE,
@@ -40,5 +38,4 @@ export const reportsFeature: Feature = {
       roles: SURVEY_RESULTS_PAGE.roles,
     },
   ],
-  dashboard: {component: DashboardPage, roles: DASHBOARD_ROLES},
 };

@@ -14,7 +14,7 @@ import {Columns} from '../../components/Columns';
 import {QueryState} from '../../components/QueryState';
 import {SectionCard} from '../../components/SectionCard';
 import {useLanguage} from '../../i18n/useLanguage';
-import {FigureTable} from './FigureTable';
+import {FigureList} from './FigureList';
 import {settlementApi, useYearQuery} from './settlementApi';
 import {useAmountFormatters} from './useAmountFormatters';
 
@@ -129,7 +129,7 @@ export default function ForecastCard() {
             <BudgetComparison forecast={forecast} />
             <Columns minColumnWidth={380}>
               <ForecastChart forecast={forecast} />
-              <FigureTable
+              <FigureList
                 rows={AMOUNT_NAMES.map(name => ({
                   label: `settlement.forecast.${name}`,
                   value: formatYen(forecast[name]),

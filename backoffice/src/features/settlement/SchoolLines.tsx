@@ -1,34 +1,47 @@
 import {
   settlementRoutes,
   type Settlement,
+  type SettlementLine,
 } from '@michikusa/core/contract/staff/settlement';
 import PrintOutlined from '@mui/icons-material/PrintOutlined';
 import {Button, Link as TextLink, TableCell, TableRow} from '@mui/material';
+import type {ReactNode} from 'react';
 import {useTranslate} from 'react-admin';
 import {Link} from 'react-router-dom';
-import {CsvDownloadButton} from '../../components/CsvDownloadButton';
-import {EmptyState} from '../../components/QueryState';
+import {DownloadButton} from '../../components/DownloadButton';
+import {SearchableTable} from '../../components/SearchableTable';
 import {SectionCard} from '../../components/SectionCard';
 import {StatusChip} from '../../components/StatusChip';
 import {useLanguage} from '../../i18n/useLanguage';
-import {SearchableTable} from '../imports/SearchableTable';
+import {NoSchoolsAlert} from './NoSchoolsAlert';
 import {useAmountFormatters} from './useAmountFormatters';
 
 const COUNT_COLUMNS = ['supporterCount', 'points', 'standingPoints'] as const;
+
+interface FigureColumn {
+  name: string;
+  render: (line: SettlementLine) => ReactNode;
+}
 
 export function SchoolLines({settlement}: {settlement: Settlement}) {
   const translate = useTranslate();
   const language = useLanguage();
   const {formatAmount, formatPoints, formatYen} = useAmountFormatters();
   const {fiscalYear, approval, lines} = settlement;
-  const headerNames = [
-    ...COUNT_COLUMNS,
-    'targetYen',
-    approval ? 'yen' : 'estimatedYen',
+  const columns: FigureColumn[] = [
+    ...COUNT_COLUMNS.map((name): FigureColumn => ({
+      name,
+      render: line => formatAmount(line[name]),
+    })),
+    {name: 'targetYen', render: line => formatYen(line.targetYen)},
+    {
+      name: approval ? 'yen' : 'estimatedYen',
+      render: line => <b>{formatYen(line.yen)}</b>,
+    },
   ];
 
   if (lines.length === 0) {
-    return <EmptyState message="settlement.lines.empty" />;
+    return <NoSchoolsAlert />;
   }
   return (
     <SectionCard
@@ -38,7 +51,7 @@ export function SchoolLines({settlement}: {settlement: Settlement}) {
       })}
       actions={
         <>
-          <CsvDownloadButton
+          <DownloadButton
             route={settlementRoutes.exportCsv}
             params={{fiscalYear}}
             query={{language}}
@@ -59,7 +72,7 @@ export function SchoolLines({settlement}: {settlement: Settlement}) {
         renderHeader={() => (
           <TableRow>
             <TableCell>{translate('fields.schoolId')}</TableCell>
-            {headerNames.map(name => (
+            {columns.map(({name}) => (
               <TableCell key={name} align="right">
                 {translate(`settlement.lines.${name}`)}
               </TableCell>
@@ -81,15 +94,15 @@ export function SchoolLines({settlement}: {settlement: Settlement}) {
                 <StatusChip label="settlement.lines.inactive" tone="default" />
               )}
             </TableCell>
-            {COUNT_COLUMNS.map(name => (
-              <TableCell key={name} align="right">
-                {formatAmount(line[name])}
+            {columns.map(({name, render}) => (
+              <TableCell
+                key={name}
+                align="right"
+                data-label={translate(`settlement.lines.${name}`)}
+              >
+                {render(line)}
               </TableCell>
             ))}
-            <TableCell align="right">{formatYen(line.targetYen)}</TableCell>
-            <TableCell align="right" sx={{fontWeight: 700}}>
-              {formatYen(line.yen)}
-            </TableCell>
           </TableRow>
         )}
       />

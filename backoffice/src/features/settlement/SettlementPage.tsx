@@ -6,6 +6,7 @@ import {useTranslate} from 'react-admin';
 import {Link, Navigate} from 'react-router-dom';
 import {Page} from '../../components/Page';
 import {LoadingState, QueryState} from '../../components/QueryState';
+import {ReconciliationStatus} from '../reconciliation/ReconciliationStatus';
 import {SchoolLines} from './SchoolLines';
 import {
   SETTLEMENT_PATH,
@@ -22,17 +23,19 @@ const ForecastCard = lazy(() => import('./ForecastCard'));
 /** Opens the latest year that awaits approval, or else the current one. */
 export function SettlementRedirect() {
   return (
-    <QueryState query={useQuery(yearsQuery)}>
-      {({years}) => {
-        const year =
-          years.find(
-            ({status}) => status === 'ready' || status === 'closing',
-          ) ?? years.find(({status}) => status !== 'upcoming');
-        return (
-          <Navigate replace to={`${SETTLEMENT_PATH}/${year?.fiscalYear}`} />
-        );
-      }}
-    </QueryState>
+    <Page title="settlement.title" description="settlement.description">
+      <QueryState query={useQuery(yearsQuery)}>
+        {({years}) => {
+          const year =
+            years.find(
+              ({status}) => status === 'ready' || status === 'closing',
+            ) ?? years.find(({status}) => status !== 'upcoming');
+          return (
+            <Navigate replace to={`${SETTLEMENT_PATH}/${year?.fiscalYear}`} />
+          );
+        }}
+      </QueryState>
+    </Page>
   );
 }
 
@@ -44,7 +47,7 @@ function YearTabs() {
   return (
     <Tabs
       value={isListed && selectedYear}
-      variant="scrollable"
+
       aria-label={translate('settlement.years')}
     >
       {years.map(({fiscalYear}) => (
@@ -81,6 +84,7 @@ export function SettlementPage() {
       <QueryState query={useSettlementQuery()}>
         {settlement => (
           <>
+            {settlement.status === 'ready' && <ReconciliationStatus />}
             <StatusCard settlement={settlement} />
             <SettlementTotals settlement={settlement} />
             {settlement.status === 'open' && (

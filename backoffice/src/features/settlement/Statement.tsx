@@ -4,10 +4,10 @@ import type {
 } from '@michikusa/core/contract/staff/settlement';
 import {Box, Paper, Stack, Typography} from '@mui/material';
 import {useTranslate} from 'react-admin';
-import {useStaffSession} from '../../auth/session';
+import {getCityName, useStaffSession} from '../../auth/session';
 import {useFormatters} from '../../i18n/useFormatters';
 import {useLanguage} from '../../i18n/useLanguage';
-import {FigureTable} from './FigureTable';
+import {FigureList} from './FigureList';
 import {useAmountFormatters} from './useAmountFormatters';
 
 const SHEET_STYLE = {
@@ -27,7 +27,7 @@ interface StatementProps {
 export function Statement({settlement, line}: StatementProps) {
   const translate = useTranslate();
   const language = useLanguage();
-  const {city} = useStaffSession();
+  const session = useStaffSession();
   const {formatDate} = useFormatters();
   const {formatAmount, formatPoints, formatYen} = useAmountFormatters();
   const {fiscalYear, pointsPerYen, approval} = settlement;
@@ -53,9 +53,9 @@ export function Statement({settlement, line}: StatementProps) {
             </Typography>
             <Typography variant="body2">{line.schoolCode}</Typography>
           </Box>
-          <Box textAlign="right">
+          <Box textAlign="right" ml="auto">
             <Typography fontWeight={700}>
-              {(language === 'en' && city?.nameEn) || city?.name}
+              {getCityName(session, language)}
             </Typography>
             <Typography variant="body2">
               {approval
@@ -82,7 +82,7 @@ export function Statement({settlement, line}: StatementProps) {
         <Typography variant="h3">
           {translate('settlement.statement.school')}
         </Typography>
-        <FigureTable
+        <FigureList
           rows={[
             {
               label: 'settlement.lines.supporterCount',
@@ -114,7 +114,7 @@ export function Statement({settlement, line}: StatementProps) {
         <Typography variant="h3">
           {translate('settlement.statement.city')}
         </Typography>
-        <FigureTable
+        <FigureList
           rows={[
             {
               label: 'settlement.totals.points',

@@ -52,7 +52,7 @@ export function StatementsPage() {
       <QueryState query={query}>
         {settlement =>
           lines.length === 0 ? (
-            <EmptyState message="common.noMatches" />
+            <EmptyState message="settlement.statement.empty" />
           ) : (
             // Statements are printed on white paper, whatever the console's theme.
             <ThemeProvider theme={lightTheme}>

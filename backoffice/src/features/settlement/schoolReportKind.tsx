@@ -5,9 +5,9 @@ import {
   staffSchoolReportRoutes,
 } from '@michikusa/core/contract/staff/schoolReports';
 import PhotoLibraryOutlined from '@mui/icons-material/PhotoLibraryOutlined';
-import {FormHelperText} from '@mui/material';
+import {Box, FormHelperText} from '@mui/material';
 import {useQuery} from '@tanstack/react-query';
-import {DataTable, TextInput, useTranslate} from 'react-admin';
+import {TextInput, useTranslate} from 'react-admin';
 import {get, useFormState} from 'react-hook-form';
 import {createApi} from '../../api/client';
 import {Columns} from '../../components/Columns';
@@ -17,8 +17,10 @@ import {ChoiceInput} from '../../forms/ChoiceInput';
 import {ImageUploadInput} from '../../forms/ImageUploadInput';
 import {ItemList, useItemList} from '../../forms/ItemList';
 import {NumericInput} from '../../forms/NumericInput';
+import {TableColumn} from '../../lists/tableColumns';
 import type {ContentKind} from '../publishing/contentKind';
 import {BasicsCard} from '../publishing/inputs/BasicsCard';
+import {NoSchoolsAlert} from './NoSchoolsAlert';
 
 const schoolChoiceApi = createApi(schoolChoiceRoutes);
 
@@ -32,6 +34,11 @@ function SchoolCard() {
       title="settlement.report.subject"
       description="settlement.report.audience"
     >
+      {query.data?.schools.length === 0 && (
+        <Box mb={2}>
+          <NoSchoolsAlert />
+        </Box>
+      )}
       <Columns rowGap={0}>
         <QueryState query={query}>
           {({schools}) => (
@@ -39,6 +46,7 @@ function SchoolCard() {
               source="schoolId"
               label="fields.schoolId"
               emptyLabel="settlement.report.chooseSchool"
+              isRequired
               choices={schools.map(({id, name, ward}) => ({
                 id,
                 name: ward ? `${name} (${ward})` : name,
@@ -126,12 +134,8 @@ export const schoolReportKind: ContentKind = {
   Inputs: SchoolReportInputs,
   columns: (
     <>
-      <DataTable.Col source="schoolName" label="fields.schoolId" disableSort />
-      <DataTable.Col
-        source="fiscalYear"
-        label="fields.fiscalYear"
-        disableSort
-      />
+      <TableColumn source="schoolName" label="fields.schoolId" disableSort />
+      <TableColumn source="fiscalYear" label="fields.fiscalYear" disableSort />
     </>
   ),
   isPublishable: true,

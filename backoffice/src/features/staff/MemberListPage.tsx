@@ -1,10 +1,11 @@
 import type {StaffMember} from '@michikusa/core/contract/staff/members';
-import {DataTable, Translate} from 'react-admin';
+import {Translate} from 'react-admin';
 import {StatusChip} from '../../components/StatusChip';
 import {JapanDateTimeField} from '../../lists/JapanDateTimeField';
 import {ListPage} from '../../lists/ListPage';
 import {RecordLinkField} from '../../lists/RecordLinkField';
 import {SearchFilter} from '../../lists/SearchFilter';
+import {TableColumn} from '../../lists/tableColumns';
 import {InviteButton} from './InviteButton';
 
 function renderStatus(member: StaffMember) {
@@ -28,15 +29,15 @@ export function MemberListPage() {
       actions={<InviteButton />}
       filters={<SearchFilter />}
     >
-      <DataTable.Col source="name" label="staff.name" field={RecordLinkField} />
-      <DataTable.Col source="email" label="signIn.email" />
-      <DataTable.Col
+      <TableColumn source="name" label="staff.name" field={RecordLinkField} />
+      <TableColumn source="email" label="signIn.email" />
+      <TableColumn
         source="role"
         label="staff.role"
         render={member => <Translate i18nKey={`values.role.${member.role}`} />}
       />
-      <DataTable.Col<StaffMember> label="staff.status" render={renderStatus} />
-      <DataTable.Col
+      <TableColumn<StaffMember> label="staff.status" render={renderStatus} />
+      <TableColumn
         source="lastSignedInAt"
         label="staff.lastSignedInAt"
         field={JapanDateTimeField}

@@ -1,10 +1,11 @@
 import type {ReportedName} from '@michikusa/core/contract/staff/moderation';
 import {Stack} from '@mui/material';
-import {DataTable, useTranslate} from 'react-admin';
+import {useTranslate} from 'react-admin';
 import {SecondaryText} from '../../../components/textParts';
 import {ConfirmButton} from '../../../forms/actionButtons';
 import {JapanDateTimeField} from '../../../lists/JapanDateTimeField';
 import {ListPage} from '../../../lists/ListPage';
+import {NumberColumn, TableColumn} from '../../../lists/tableColumns';
 import {reportedNameApi} from '../helpDeskApi';
 import {WalkerLink} from '../walkerLabels';
 import {ResetNameButton} from './ResetNameButton';
@@ -58,24 +59,24 @@ export function ReportedNameListPage() {
       emptyMessage="helpDesk.names.empty"
       sort={{field: 'reporterCount', order: 'DESC'}}
     >
-      <DataTable.Col<ReportedName>
+      <TableColumn<ReportedName>
         label="helpDesk.names.currentName"
         render={target => <CurrentName target={target} />}
       />
-      <DataTable.Col<ReportedName>
+      <TableColumn<ReportedName>
         label="helpDesk.names.subject"
         render={({subject}) => translate(`helpDesk.names.subjects.${subject}`)}
       />
-      <DataTable.NumberCol
+      <NumberColumn
         source="reporterCount"
         label="helpDesk.names.reporterCount"
       />
-      <DataTable.Col
+      <TableColumn
         source="lastReportedAt"
         label="helpDesk.names.lastReportedAt"
         field={JapanDateTimeField}
       />
-      <DataTable.Col<ReportedName>
+      <TableColumn<ReportedName>
         label="helpDesk.actions"
         render={target => <NameActions target={target} />}
       />

@@ -19,8 +19,9 @@ export function RecoveryActions({recovery}: {recovery: Recovery}) {
         </SecondaryText>
       ) : (
         <ConfirmButton
-          variant="contained"
+          buttonProps={{variant: 'contained'}}
           label="helpDesk.recovery.approve"
+          title="helpDesk.recovery.approveTitle"
           message="helpDesk.recovery.approveMessage"
           onConfirm={() => recoveryApi.approveRecovery(request)}
         >

@@ -2,11 +2,12 @@ import {
   RECOVERY_NOTICE_RETRY_DAYS,
   type Recovery,
 } from '@michikusa/core/contract/staff/recoveries';
-import {DataTable, useTranslate} from 'react-admin';
+import {useTranslate} from 'react-admin';
 import {StatusChip, type StatusTone} from '../../../components/StatusChip';
 import {SecondaryText} from '../../../components/textParts';
 import {JapanDateTimeField} from '../../../lists/JapanDateTimeField';
 import {ListPage} from '../../../lists/ListPage';
+import {TableColumn} from '../../../lists/tableColumns';
 import {formatContact} from '../formatContact';
 import {WalkerLink} from '../walkerLabels';
 import {RecoveryActions} from './RecoveryActions';
@@ -49,17 +50,17 @@ export function RecoveryListPage() {
       emptyMessage="helpDesk.recovery.empty"
       sort={{field: 'createdAt', order: 'DESC'}}
     >
-      <DataTable.Col<Recovery>
+      <TableColumn<Recovery>
         label="helpDesk.walker"
         render={({walkerId, nickname}) => (
           <WalkerLink id={walkerId} nickname={nickname} />
         )}
       />
-      <DataTable.Col<Recovery>
+      <TableColumn<Recovery>
         label="helpDesk.recovery.newContact"
         render={recovery => formatContact(recovery.newContact)}
       />
-      <DataTable.Col<Recovery>
+      <TableColumn<Recovery>
         source="createdAt"
         label="helpDesk.recovery.requested"
         render={recovery => (
@@ -69,11 +70,11 @@ export function RecoveryListPage() {
           </>
         )}
       />
-      <DataTable.Col<Recovery>
+      <TableColumn<Recovery>
         label="helpDesk.status.label"
         render={recovery => <RecoveryStatus recovery={recovery} />}
       />
-      <DataTable.Col<Recovery>
+      <TableColumn<Recovery>
         label="helpDesk.actions"
         render={recovery =>
           recovery.status === 'pending' && (

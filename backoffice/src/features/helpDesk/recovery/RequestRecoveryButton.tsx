@@ -2,7 +2,6 @@ import {
   RECOVERY_LIFETIME_HOURS,
   recoveryRequestSchema,
 } from '@michikusa/core/contract/staff/recoveries';
-import {useRef} from 'react';
 import {TextInput, useTranslate} from 'react-admin';
 import {FormButton} from '../../../forms/actionButtons';
 import {recoveryApi} from '../helpDeskApi';
@@ -10,7 +9,6 @@ import {SendCodeButton} from './SendCodeButton';
 
 export function RequestRecoveryButton({walkerId}: {walkerId: string}) {
   const translate = useTranslate();
-  const codeInputRef = useRef<HTMLInputElement>(null);
   return (
     <FormButton
       title="helpDesk.recovery.request"
@@ -30,13 +28,12 @@ export function RequestRecoveryButton({walkerId}: {walkerId: string}) {
         autoFocus
         isRequired
       />
-      <SendCodeButton onSent={() => codeInputRef.current?.focus()} />
+      <SendCodeButton />
       <TextInput
         source="code"
         label="signIn.code"
         helperText="helpDesk.recovery.codeHint"
         autoComplete="off"
-        inputRef={codeInputRef}
         slotProps={{htmlInput: {inputMode: 'numeric'}}}
         isRequired
       />

@@ -11,12 +11,12 @@ import {ErrorAlert} from '../../../components/QueryState';
 import {recoveryApi} from '../helpDeskApi';
 
 /** Sends a code to the enclosing form's `newContact`. */
-export function SendCodeButton({onSent}: {onSent: () => void}) {
+export function SendCodeButton() {
   const translate = useTranslate();
-  const {getValues, trigger} = useFormContext<RecoveryRequest>();
+  const {getValues, setFocus, trigger} = useFormContext<RecoveryRequest>();
   const sending = useMutation({
     mutationFn: (body: RecoveryCodeRequest) => recoveryApi.sendCode({body}),
-    onSuccess: onSent,
+    onSuccess: () => setFocus('code'),
   });
 
   async function sendCode() {

@@ -4,13 +4,14 @@ import {
 } from '@michikusa/core/contract/staff/moderation';
 import {Stack} from '@mui/material';
 import {useQuery} from '@tanstack/react-query';
-import {DataTable, useTranslate} from 'react-admin';
+import {useTranslate} from 'react-admin';
 import {SecondaryText} from '../../../components/textParts';
 import {ConfirmButton} from '../../../forms/actionButtons';
 import {ChoiceInput} from '../../../forms/ChoiceInput';
 import {useFormatters} from '../../../i18n/useFormatters';
 import {JapanDateTimeField} from '../../../lists/JapanDateTimeField';
 import {ListPage} from '../../../lists/ListPage';
+import {TableColumn} from '../../../lists/tableColumns';
 import {reviewApi} from '../helpDeskApi';
 import {WalkerLink, WalkerStatus} from '../walkerLabels';
 import {FlagEvidence} from './FlagEvidence';
@@ -77,7 +78,7 @@ export function ReviewListPage() {
       sort={{field: 'date', order: 'DESC'}}
       filters={<ReviewFilters />}
     >
-      <DataTable.Col<ReviewFlag>
+      <TableColumn<ReviewFlag>
         label="helpDesk.walker"
         render={flag => (
           <Stack gap={0.5} alignItems="start" minWidth={150}>
@@ -86,16 +87,16 @@ export function ReviewListPage() {
           </Stack>
         )}
       />
-      <DataTable.Col<ReviewFlag>
+      <TableColumn<ReviewFlag>
         label="helpDesk.review.evidence"
         render={flag => <FlagEvidence flag={flag} />}
       />
-      <DataTable.Col<ReviewFlag>
+      <TableColumn<ReviewFlag>
         source="date"
         label="helpDesk.review.latestDate"
         render={flag => formatDate(flag.date)}
       />
-      <DataTable.Col<ReviewFlag>
+      <TableColumn<ReviewFlag>
         label="helpDesk.actions"
         render={flag => <ReviewAction flag={flag} />}
       />

@@ -3,7 +3,7 @@ import {
   type WalkerDetail,
 } from '@michikusa/core/contract/staff/helpDesk';
 import {useTranslate} from 'react-admin';
-import {FormButton} from '../../../forms/actionButtons';
+import {FormButton, PRIMARY_BUTTON_PROPS} from '../../../forms/actionButtons';
 import {NumericInput} from '../../../forms/NumericInput';
 import {useFormatters} from '../../../i18n/useFormatters';
 import {walkerApi} from '../helpDeskApi';
@@ -19,7 +19,7 @@ export function AdjustmentButton({walker}: {walker: WalkerDetail}) {
         balance: formatAmount(walker.points.balance),
       })}
       submitLabel="helpDesk.adjustment.submit"
-      buttonProps={{variant: 'contained', size: 'medium'}}
+      buttonProps={PRIMARY_BUTTON_PROPS}
       schema={adjustmentSchema}
       onSubmit={body => walkerApi.adjustPoints({params: {id: walker.id}, body})}
     >

@@ -54,14 +54,16 @@ function CorrectionPreview({walker, day}: CorrectionProps) {
 export function CorrectionButton({walker, day}: CorrectionProps) {
   const translate = useTranslate();
   const {formatDate} = useFormatters();
+  const title = translate('helpDesk.correction.title', {
+    date: formatDate(day.date),
+  });
   return (
     <FormButton
-      title={translate('helpDesk.correction.title', {
-        date: formatDate(day.date),
-      })}
+      title={title}
       label="helpDesk.correction.open"
       description="helpDesk.correction.description"
       submitLabel="helpDesk.correction.submit"
+      buttonProps={{'aria-label': title}}
       schema={correctionSchema}
       defaultValues={{date: day.date, steps: day.steps}}
       onSubmit={body => walkerApi.correctSteps({params: {id: walker.id}, body})}

@@ -72,7 +72,10 @@ export function StepDaysCard({walker}: {walker: WalkerDetail}) {
       align: 'right',
       render: day => day.creditedPoints,
     },
-    {label: 'helpDesk.steps.origin', render: day => <DayOrigin day={day} />},
+    {
+      label: 'helpDesk.steps.origin',
+      render: day => day.steps !== null && <DayOrigin day={day} />,
+    },
     {
       label: 'helpDesk.actions',
       align: 'right',

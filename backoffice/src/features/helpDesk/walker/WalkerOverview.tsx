@@ -1,8 +1,8 @@
 import type {WalkerDetail} from '@michikusa/core/contract/staff/helpDesk';
-import {Alert, Button} from '@mui/material';
+import {Alert} from '@mui/material';
 import {useTranslate} from 'react-admin';
-import {Link} from 'react-router-dom';
 import {Columns} from '../../../components/Columns';
+import {LinkAlert} from '../../../components/LinkAlert';
 import {StatCard} from '../../../components/StatCard';
 import {useFormatters} from '../../../i18n/useFormatters';
 
@@ -10,11 +10,6 @@ export function WalkerOverview({walker}: {walker: WalkerDetail}) {
   const translate = useTranslate();
   const {formatAmount, formatDate} = useFormatters();
   const {points, lastSync} = walker;
-  const recoveryLink = (
-    <Button component={Link} to="/recoveries" color="inherit" size="small">
-      {translate('helpDesk.recovery.openList')}
-    </Button>
-  );
   return (
     <>
       {walker.suspensionReason && (
@@ -25,9 +20,11 @@ export function WalkerOverview({walker}: {walker: WalkerDetail}) {
         </Alert>
       )}
       {walker.hasPendingRecovery && (
-        <Alert severity="warning" action={recoveryLink}>
-          {translate('helpDesk.recovery.pending')}
-        </Alert>
+        <LinkAlert
+          message="helpDesk.recovery.pending"
+          linkLabel="helpDesk.recovery.openList"
+          path="/recoveries"
+        />
       )}
       <Columns>
         <StatCard

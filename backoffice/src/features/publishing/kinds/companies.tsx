@@ -5,10 +5,11 @@ import {
 } from '@michikusa/core/contract/staff/companies';
 import ApartmentOutlined from '@mui/icons-material/ApartmentOutlined';
 import {Typography} from '@mui/material';
-import {DataTable, TextInput, useRecordContext} from 'react-admin';
+import {TextInput, useRecordContext} from 'react-admin';
 import {createApi} from '../../../api/client';
 import {SectionCard} from '../../../components/SectionCard';
 import {ConfirmButton} from '../../../forms/actionButtons';
+import {TableColumn} from '../../../lists/tableColumns';
 import type {ContentKind} from '../contentKind';
 
 const companyApi = createApi(staffCompanyRoutes);
@@ -70,7 +71,7 @@ export const companyKind: ContentKind = {
   defaultValues: {name: ''},
   Inputs: CompanyInputs,
   columns: (
-    <DataTable.Col source="joinCode" label="fields.joinCode" disableSort />
+    <TableColumn source="joinCode" label="fields.joinCode" disableSort />
   ),
   isPublishable: false,
   isDeletableInUse: true,

@@ -9,16 +9,18 @@ import LandscapeOutlined from '@mui/icons-material/LandscapeOutlined';
 import RouteOutlined from '@mui/icons-material/RouteOutlined';
 import {Alert} from '@mui/material';
 import type {ReactNode} from 'react';
-import {BooleanInput, DataTable, useTranslate} from 'react-admin';
+import {BooleanInput, useTranslate} from 'react-admin';
 import {Columns} from '../../../components/Columns';
+import {QueryState} from '../../../components/QueryState';
 import {ChoiceInput} from '../../../forms/ChoiceInput';
 import {ImageUploadInput} from '../../../forms/ImageUploadInput';
 import {NumericInput} from '../../../forms/NumericInput';
+import {NumberColumn} from '../../../lists/tableColumns';
 import type {ContentKind} from '../contentKind';
 import {BasicsCard} from '../inputs/BasicsCard';
 import {CourseMapCard} from '../inputs/CourseMapCard';
 import {MilestonesCard} from '../inputs/MilestonesCard';
-import {useAreas} from '../useAreas';
+import {useAreasQuery} from '../useAreasQuery';
 import {useIsInUse} from '../useIsInUse';
 
 function CourseBasics({
@@ -57,17 +59,21 @@ function CourseBasics({
 }
 
 function RealCourseInputs() {
-  const areas = useAreas();
+  const areasQuery = useAreasQuery();
   return (
     <>
       <CourseBasics
         extraInput={
-          <ChoiceInput
-            source="areaId"
-            label="fields.areaId"
-            choices={areas}
-            emptyLabel="common.unspecified"
-          />
+          <QueryState query={areasQuery}>
+            {areas => (
+              <ChoiceInput
+                source="areaId"
+                label="fields.areaId"
+                choices={areas}
+                emptyLabel="common.unspecified"
+              />
+            )}
+          </QueryState>
         }
       >
         <BooleanInput
@@ -110,8 +116,8 @@ const COURSE_DEFAULTS = {
 
 const COURSE_COLUMNS = (
   <>
-    <DataTable.NumberCol source="lengthM" label="fields.lengthM" disableSort />
-    <DataTable.NumberCol source="points" label="fields.points" disableSort />
+    <NumberColumn source="lengthM" label="fields.lengthM" disableSort />
+    <NumberColumn source="points" label="fields.points" disableSort />
   </>
 );
 

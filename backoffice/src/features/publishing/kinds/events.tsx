@@ -4,7 +4,7 @@ import {
   type SpotInput,
 } from '@michikusa/core/contract/staff/events';
 import EventOutlined from '@mui/icons-material/EventOutlined';
-import {BooleanInput, DataTable, TextInput, Translate} from 'react-admin';
+import {BooleanInput, TextInput, Translate} from 'react-admin';
 import {useWatch, type FieldValues} from 'react-hook-form';
 import {z} from 'zod';
 import {Columns} from '../../../components/Columns';
@@ -13,6 +13,7 @@ import {ImageUploadInput} from '../../../forms/ImageUploadInput';
 import {JapanDateTimeInput} from '../../../forms/JapanDateTimeInput';
 import {NumericInput} from '../../../forms/NumericInput';
 import {JapanDateTimeField} from '../../../lists/JapanDateTimeField';
+import {TableColumn} from '../../../lists/tableColumns';
 import type {ContentKind} from '../contentKind';
 import {BasicsCard} from '../inputs/BasicsCard';
 import {EventCheckInCard} from '../inputs/EventCheckInCard';
@@ -99,7 +100,7 @@ export const eventKind: ContentKind = {
   Inputs: EventInputs,
   columns: (
     <>
-      <DataTable.Col
+      <TableColumn
         label="fields.type"
         render={event => (
           <Translate
@@ -111,7 +112,7 @@ export const eventKind: ContentKind = {
           />
         )}
       />
-      <DataTable.Col
+      <TableColumn
         source="startsAt"
         label="fields.startsAt"
         field={JapanDateTimeField}

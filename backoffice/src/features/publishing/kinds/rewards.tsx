@@ -3,13 +3,14 @@ import {
   staffRewardRoutes,
 } from '@michikusa/core/contract/staff/rewards';
 import RedeemOutlined from '@mui/icons-material/RedeemOutlined';
-import {DataTable, Translate} from 'react-admin';
+import {Translate} from 'react-admin';
 import type {FieldValues} from 'react-hook-form';
 import {Columns} from '../../../components/Columns';
 import {ImageUploadInput} from '../../../forms/ImageUploadInput';
 import {JapanDateTimeInput} from '../../../forms/JapanDateTimeInput';
 import {NumericInput} from '../../../forms/NumericInput';
 import {JapanDateTimeField} from '../../../lists/JapanDateTimeField';
+import {NumberColumn, TableColumn} from '../../../lists/tableColumns';
 import type {ContentKind} from '../contentKind';
 import {BasicsCard} from '../inputs/BasicsCard';
 import {useIsInUse} from '../useIsInUse';
@@ -62,13 +63,13 @@ export const rewardKind: ContentKind = {
   Inputs: RewardInputs,
   columns: (
     <>
-      <DataTable.Col
+      <TableColumn
         source="drawAt"
         label="fields.drawAt"
         field={JapanDateTimeField}
         disableSort
       />
-      <DataTable.Col
+      <TableColumn
         label="publishing.reward.draw"
         render={reward =>
           reward.status === 'published' && (
@@ -78,7 +79,7 @@ export const rewardKind: ContentKind = {
           )
         }
       />
-      <DataTable.NumberCol
+      <NumberColumn
         source="winnerCount"
         label="fields.winnerCount"
         disableSort

@@ -7,28 +7,40 @@ import {
 import SchoolOutlined from '@mui/icons-material/SchoolOutlined';
 import {
   BooleanInput,
-  DataTable,
   TextInput,
   Translate,
   useRecordContext,
 } from 'react-admin';
 import {Columns} from '../../../components/Columns';
+import {QueryState} from '../../../components/QueryState';
 import {SectionCard} from '../../../components/SectionCard';
 import {StatusChip} from '../../../components/StatusChip';
 import {ChoiceInput} from '../../../forms/ChoiceInput';
+import {TableColumn} from '../../../lists/tableColumns';
 import type {ContentKind} from '../contentKind';
-import {useAreas} from '../useAreas';
+import {useAreasQuery} from '../useAreasQuery';
 
 const TYPE_CHOICES = SCHOOL_TYPES.map(id => ({
   id,
   name: `values.schoolType.${id}`,
 }));
 
-function SchoolInputs() {
+function WardInput({areaNames}: {areaNames: string[]}) {
   const storedWard = useRecordContext<SchoolDetail>()?.ward;
-  const areaNames = useAreas().map(area => area.name);
   // An imported school may name a ward that the settings lack.
   const wards = new Set(storedWard ? [...areaNames, storedWard] : areaNames);
+  return (
+    <ChoiceInput
+      source="ward"
+      label="fields.ward"
+      choices={[...wards].map(name => ({id: name, name}))}
+      emptyLabel="common.unspecified"
+    />
+  );
+}
+
+function SchoolInputs() {
+  const areasQuery = useAreasQuery();
   return (
     <SectionCard title="publishing.basics" description="form.requiredHint">
       <Columns minColumnWidth={360} rowGap={0}>
@@ -39,12 +51,9 @@ function SchoolInputs() {
           helperText="publishing.school.kanaHint"
         />
         <ChoiceInput source="type" label="fields.type" choices={TYPE_CHOICES} />
-        <ChoiceInput
-          source="ward"
-          label="fields.ward"
-          choices={[...wards].map(name => ({id: name, name}))}
-          emptyLabel="common.unspecified"
-        />
+        <QueryState query={areasQuery}>
+          {areas => <WardInput areaNames={areas.map(area => area.name)} />}
+        </QueryState>
         <TextInput source="address" label="fields.address" />
         <TextInput
           source="code"
@@ -87,15 +96,15 @@ export const schoolKind: ContentKind = {
   ),
   columns: (
     <>
-      <DataTable.Col
+      <TableColumn
         source="type"
         label="fields.type"
         render={school => (
           <Translate i18nKey={`values.schoolType.${school.type}`} />
         )}
       />
-      <DataTable.Col source="ward" label="fields.ward" />
-      <DataTable.Col
+      <TableColumn source="ward" label="fields.ward" />
+      <TableColumn
         source="isActive"
         label="fields.status"
         render={school =>

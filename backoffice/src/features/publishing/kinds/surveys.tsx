@@ -3,9 +3,9 @@ import {
   surveyInputSchema,
 } from '@michikusa/core/contract/staff/surveys';
 import BallotOutlined from '@mui/icons-material/BallotOutlined';
-import {DataTable} from 'react-admin';
 import {JapanDateTimeInput} from '../../../forms/JapanDateTimeInput';
 import {JapanDateTimeField} from '../../../lists/JapanDateTimeField';
+import {TableColumn} from '../../../lists/tableColumns';
 import type {ContentKind} from '../contentKind';
 import {BasicsCard} from '../inputs/BasicsCard';
 import {BLANK_QUESTION, QuestionsCard} from '../inputs/QuestionsCard';
@@ -39,7 +39,7 @@ export const surveyKind: ContentKind = {
   },
   Inputs: SurveyInputs,
   columns: (
-    <DataTable.Col
+    <TableColumn
       source="closesAt"
       label="fields.closesAt"
       field={JapanDateTimeField}

@@ -4,10 +4,10 @@ import {createApi} from '../../api/client';
 
 const cityApi = createApi(cityRoutes);
 
-export function useAreas() {
-  const {data} = useQuery({
+export function useAreasQuery() {
+  return useQuery({
     queryKey: ['city'],
     queryFn: () => cityApi.getCity(),
+    select: city => city.areas,
   });
-  return data?.areas ?? [];
 }

@@ -1,11 +1,9 @@
-import type {RowLocation} from '@michikusa/core/contract/staff/imports';
 import {DEFAULT_PAGE_SIZE} from '@michikusa/core/contract/staff/lists';
 import {normalizeSearchText} from '@michikusa/core/rules/typedText';
 import {
   Stack,
   Table,
   TableBody,
-  TableCell,
   TableContainer,
   TableHead,
   TablePagination,
@@ -13,15 +11,7 @@ import {
 } from '@mui/material';
 import {useState, type ReactNode} from 'react';
 import {useTranslate} from 'react-admin';
-import {EmptyState} from '../../components/QueryState';
-
-export function RowLocationCell({location}: {location: RowLocation}) {
-  return (
-    <TableCell sx={{width: 64, whiteSpace: 'nowrap'}}>
-      {location.sheetName} {location.rowNumber}
-    </TableCell>
-  );
-}
+import {EmptyState} from './QueryState';
 
 interface SearchableTableProps<Row> {
   rows: Row[];
@@ -50,7 +40,7 @@ export function SearchableTable<Row extends {name: string}>({
       {rows.length > DEFAULT_PAGE_SIZE && (
         <TextField
           type="search"
-          label={translate('imports.table.search')}
+          label={translate('common.searchByName')}
           value={searchText}
           onChange={event => {
             setSearchText(event.target.value);
@@ -78,7 +68,7 @@ export function SearchableTable<Row extends {name: string}>({
           rowsPerPage={DEFAULT_PAGE_SIZE}
           rowsPerPageOptions={[]}
           onPageChange={(_event, index) => setPageIndex(index)}
-          labelDisplayedRows={range => translate('imports.table.range', range)}
+          labelDisplayedRows={range => translate('common.rowRange', range)}
           getItemAriaLabel={direction =>
             translate(`ra.navigation.${direction}`)
           }

@@ -5,16 +5,16 @@ import {Button} from '@mui/material';
 import {useTranslate} from 'react-admin';
 import {buildRouteUrl} from '../api/client';
 
-interface CsvDownloadButtonProps extends Omit<UntypedRequest, 'body'> {
+interface DownloadButtonProps extends Omit<UntypedRequest, 'body'> {
   route: RouteDefinition;
   label?: string;
 }
 
-export function CsvDownloadButton({
+export function DownloadButton({
   route,
   label = 'common.downloadCsv',
   ...request
-}: CsvDownloadButtonProps) {
+}: DownloadButtonProps) {
   const translate = useTranslate();
   return (
     <Button
