@@ -114,7 +114,7 @@ test('the requester of a recovery is told that a second member must approve', as
   await clickButton(page, '復旧を申請');
   await fillFields(page, {新しい連絡先: 'new@example.com'});
   await clickButton(page, '確認コードを送る');
-  await expect(page.getByLabel('確認コード')).toBeFocused();
+  await expect(page.getByRole('textbox', {name: '確認コード'})).toBeFocused();
   await submitDialog(page, '申請する', {
     確認コード: findSignInCode(server.outbox.messages, 'new@example.com'),
     本人確認の方法: '運転免許証',

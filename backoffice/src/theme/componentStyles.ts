@@ -95,7 +95,12 @@ export function createComponentStyles({
     },
     MuiAlert: {
       styleOverrides: {
-        root: {alignItems: 'center', flexWrap: 'wrap'},
+        // The margin brings a form's buttons into view together with its error.
+        root: {
+          alignItems: 'center',
+          flexWrap: 'wrap',
+          scrollMarginBottom: '5rem',
+        },
         message: {flex: '1 1 11rem'},
         action: {paddingTop: 0},
       },
@@ -125,6 +130,7 @@ export function createComponentStyles({
         label: {[breakpoints.down('md')]: {whiteSpace: 'normal'}},
       },
     },
+    MuiTab: {styleOverrides: {root: {maxWidth: '100%'}}},
     MuiTabs: {
       defaultProps: {variant: 'scrollable', allowScrollButtonsMobile: true},
       styleOverrides: {

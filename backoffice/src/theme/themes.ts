@@ -59,8 +59,9 @@ function createConsoleTheme(mode: PaletteMode): Theme {
     typography: {
       fontFamily: '"BIZ UDPGothic", sans-serif',
       fontWeightMedium: 700,
-      h1: createHeadingStyle('1.625rem'),
-      h2: createHeadingStyle('1.125rem'),
+      // The limits keep a headline figure on one line on a phone with large text.
+      h1: createHeadingStyle('min(1.625rem, 10vw)'),
+      h2: createHeadingStyle('min(1.125rem, 10vw)'),
       h3: createHeadingStyle('1rem'),
       button: {textTransform: 'none'},
     },

@@ -75,7 +75,7 @@ export function Statement({settlement, line}: StatementProps) {
                 : 'settlement.lines.estimatedYen',
             )}
           </Typography>
-          <Typography fontSize="2.25rem" fontWeight={700}>
+          <Typography fontSize="min(2.25rem, 10vw)" fontWeight={700}>
             {formatYen(line.yen)}
           </Typography>
         </Box>
