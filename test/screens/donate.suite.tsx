@@ -191,6 +191,13 @@ describe('a pending donation', () => {
     expect(phone.server.listRequests(DONATION_ROUTE)).toHaveLength(1);
   });
 
+  test('replaces the amount form', async () => {
+    await createPendingDonation();
+    await pressButton('入力に戻る');
+    expect(await findButton('送り直して確かめる')).toBeOnTheScreen();
+    expect(screen.queryByLabelText('寄付するポイント')).toBeNull();
+  });
+
   test('blocks a new entry', async () => {
     const phone = await createPendingDonation({tickets: 1});
     await phone.restartApp(`rewards/${FAKE_REWARD.id}`);

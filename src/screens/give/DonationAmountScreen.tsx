@@ -1,30 +1,26 @@
-import {calculateTickets} from '@michikusa/core/rules/tickets';
 import Coin from 'iconsax-react-nativejs/dist/esm/Coin';
 import {useTranslation} from 'react-i18next';
-import {View} from 'react-native';
 import {PillButton} from '../../components/buttons/PillButton';
 import {Card} from '../../components/cards/Card';
 import {Banner} from '../../components/feedback/Banner';
 import {QueryView} from '../../components/feedback/QueryView';
-import {ChoiceGroup} from '../../components/form/ChoiceGroup';
 import {DiscardGuard} from '../../components/form/DiscardGuard';
-import {FormField} from '../../components/form/FormField';
 import {InnerHeader} from '../../components/layout/InnerHeader';
 import {Screen} from '../../components/layout/Screen';
 import type {ScreenProps} from '../../navigation/rootParamList';
 import {useAppNavigation} from '../../navigation/useAppNavigation';
 import {createDonationRequest} from '../../services/spendingRequests';
-import {listDonationPresets} from '../../utils/helpers/amountPresets';
 import {combineQueries} from '../../utils/helpers/combineQueries';
 import {useAmountForm} from '../../utils/hooks/donations/useAmountForm';
+import {usePendingRequest} from '../../utils/hooks/donations/usePendingRequest';
 import {useBalance} from '../../utils/hooks/points/useBalance';
 import {usePointSummary} from '../../utils/hooks/points/usePointSummary';
 import {useSchools} from '../../utils/hooks/schools/useSchools';
+import {DonationAmountFields} from './components/DonationAmountFields';
 import {EarningGuideButton} from './components/EarningGuideButton';
 import {PendingRequestBanner} from './components/PendingRequestBanner';
 import {ReviewButton} from './components/ReviewButton';
 import {SchoolRow} from './components/SchoolRow';
-import {TicketPreview} from './components/TicketPreview';
 
 export function DonationAmountScreen({route}: ScreenProps<'DonationAmount'>) {
   const {t} = useTranslation();
@@ -33,12 +29,14 @@ export function DonationAmountScreen({route}: ScreenProps<'DonationAmount'>) {
   const schoolsQuery = useSchools();
   const summaryQuery = usePointSummary();
   const balance = useBalance() ?? 0;
-  const {control, amount, isOverMax, hasTypedText, setAmount} =
-    useAmountForm(balance);
+  const form = useAmountForm(balance);
+  const hasPendingRequest = usePendingRequest() !== undefined;
   const school =
     schoolId === null
       ? null
       : schoolsQuery.data?.find(({id}) => id === schoolId);
+  // A pending donation may have been deducted already, so the balance is unknown until it is resolved.
+  const isFormShown = school !== undefined && !hasPendingRequest;
 
   const changeSchoolButton = (
     <PillButton
@@ -54,17 +52,17 @@ export function DonationAmountScreen({route}: ScreenProps<'DonationAmount'>) {
       hue="violet"
       header={<InnerHeader title={t('give.amount.title')} />}
       footer={
-        school !== undefined &&
+        isFormShown &&
         balance > 0 && (
           <ReviewButton
-            amount={amount}
+            amount={form.amount}
             createRequest={points => createDonationRequest(school, points)}
           />
         )
       }
     >
       <PendingRequestBanner />
-      {school === undefined ? (
+      {school === undefined && (
         <QueryView query={combineQueries([schoolsQuery, summaryQuery])}>
           {() => (
             <Banner hue="orange" message={t('errors.school_unavailable')}>
@@ -72,7 +70,8 @@ export function DonationAmountScreen({route}: ScreenProps<'DonationAmount'>) {
             </Banner>
           )}
         </QueryView>
-      ) : (
+      )}
+      {isFormShown && (
         <QueryView
           query={summaryQuery}
           emptyState={{
@@ -89,44 +88,12 @@ export function DonationAmountScreen({route}: ScreenProps<'DonationAmount'>) {
               <Card>
                 <SchoolRow school={school} trailing={changeSchoolButton} />
               </Card>
-              <View className="gap-2">
-                <FormField
-                  control={control}
-                  name="amount"
-                  label={t('give.amount.label')}
-                  hint={t('give.amount.available', {count: balance})}
-                  invalidMessage={t(
-                    isOverMax
-                      ? 'give.amount.overBalance'
-                      : 'give.amount.invalid',
-                    {balance},
-                  )}
-                  unit={t('give.units.shortPoints')}
-                  inputMode="numeric"
-                />
-                <TicketPreview points={amount} />
-              </View>
-              <ChoiceGroup
-                isCompact
-                accessibilityLabel={t('give.amount.presets')}
-                choices={listDonationPresets(balance).map(points => ({
-                  value: points,
-                  label: t('common.shortPoints', {points}),
-                  description:
-                    points === balance
-                      ? t('give.amount.all')
-                      : t('give.amount.presetTickets', {
-                          count: calculateTickets(points),
-                        }),
-                }))}
-                selectedValue={amount}
-                onSelect={setAmount}
-              />
+              <DonationAmountFields form={form} balance={balance} />
             </>
           )}
         </QueryView>
       )}
-      <DiscardGuard isDirty={hasTypedText} />
+      <DiscardGuard isDirty={form.hasTypedText && !hasPendingRequest} />
     </Screen>
   );
 }

@@ -14,12 +14,14 @@ import {Card} from '../../components/cards/Card';
 import {ListRow} from '../../components/cards/ListRow';
 import {ErrorBanner} from '../../components/feedback/ErrorBanner';
 import {QueryView} from '../../components/feedback/QueryView';
+import {Figure} from '../../components/Figure';
 import {InnerHeader} from '../../components/layout/InnerHeader';
 import {ListScreen} from '../../components/layout/ListScreen';
 import {TopTabs} from '../../components/TopTabs';
 import {useAppNavigation} from '../../navigation/useAppNavigation';
 import {refreshQueries} from '../../runtime/queryClient';
 import {groupEntriesByDate} from '../../utils/helpers/ledgerDays';
+import {formatInteger} from '../../utils/helpers/numbers';
 import {useDateFormat} from '../../utils/hooks/common/useDateFormat';
 import {useRuntime} from '../../utils/hooks/common/useRuntime';
 import {useBalance} from '../../utils/hooks/points/useBalance';
@@ -82,8 +84,13 @@ export function PointsScreen() {
           <ListRow
             icon={Coin}
             hue="violet"
-            title={t('common.pointCount', {count: balance})}
-            subtitle={t('give.wallet.balance')}
+            title={t('give.wallet.balance')}
+            trailing={
+              <Figure
+                value={formatInteger(balance)}
+                unit={t('give.units.shortPoints')}
+              />
+            }
           />
         )}
         <ListRow

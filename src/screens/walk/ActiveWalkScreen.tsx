@@ -2,6 +2,7 @@ import Routing from 'iconsax-react-nativejs/dist/esm/Routing';
 import {useEffect} from 'react';
 import {useTranslation} from 'react-i18next';
 import {View} from 'react-native';
+import {AppText} from '../../components/AppText';
 import {PillButton} from '../../components/buttons/PillButton';
 import {StateMessage} from '../../components/feedback/StateMessage';
 import {InnerHeader} from '../../components/layout/InnerHeader';
@@ -49,6 +50,11 @@ export function ActiveWalkScreen() {
         )
       }
     >
+      {walk && (
+        <AppText variant="title" role="heading" className="text-center">
+          {walk.title}
+        </AppText>
+      )}
       <View className="grow justify-center">
         {walk ? (
           <WalkResult walk={walk} />

@@ -1,5 +1,6 @@
 import type {School} from '@michikusa/core/contract/schools';
 import SearchNormal1 from 'iconsax-react-nativejs/dist/esm/SearchNormal1';
+import Teacher from 'iconsax-react-nativejs/dist/esm/Teacher';
 import {useState, type ReactNode} from 'react';
 import {useTranslation} from 'react-i18next';
 import {View} from 'react-native';
@@ -70,10 +71,12 @@ export function SchoolPicker({
       {children}
       <View className="gap-1.5">
         <AppText variant="strong">{t('give.schools.search')}</AppText>
+        <AppText variant="caption" tone="secondary">
+          {t('give.schools.searchHint')}
+        </AppText>
         <TextBox
           icon={SearchNormal1}
           accessibilityLabel={t('give.schools.search')}
-          placeholder={t('give.schools.searchHint')}
           value={searchText}
           onChangeText={setSearchText}
           autoCapitalize="none"
@@ -120,7 +123,7 @@ export function SchoolPicker({
         query={schoolsQuery}
         emptyState={{
           isEmpty: () => listedSchools.length === 0,
-          icon: SearchNormal1,
+          icon: Teacher,
           hue: 'violet',
           title: t('give.schools.emptyTitle'),
           message: t(

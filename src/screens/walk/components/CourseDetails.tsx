@@ -38,7 +38,7 @@ export function CourseDetails({course}: {course: Course}) {
       </DetailIntro>
       {course.hasEarned && <Banner message={t('walk.courses.earnedNotice')} />}
       {course.description !== '' && <AppText>{course.description}</AppText>}
-      <Card className="gap-1">
+      <Card>
         {facts.map(({value, ...fact}) => (
           <ListRow
             key={fact.title}

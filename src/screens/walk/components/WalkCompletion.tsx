@@ -19,7 +19,7 @@ export function WalkCompletion({walk}: {walk: ActiveWalk}) {
       </AppText>
       <EarnedPoints points={pointsAwarded} />
       <AppText tone="secondary" className="text-center">
-        {t('walk.result.completed.message', {title: walk.title})}
+        {t('walk.result.completed.message', {count: checkpoints.length})}
       </AppText>
       {pointsAwarded === 0 && (
         <AppText tone="secondary" className="text-center">

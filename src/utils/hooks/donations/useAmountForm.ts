@@ -29,3 +29,5 @@ export function useAmountForm(maxAmount: number, defaultText = '') {
     setAmount: (amount: number) => setValue('amount', String(amount)),
   };
 }
+
+export type AmountForm = ReturnType<typeof useAmountForm>;
