@@ -1,10 +1,13 @@
 import {focusManager} from '@tanstack/react-query';
 import {colorScheme} from 'nativewind';
+import {InteractionManager} from 'react-native';
 import type {RuntimeLoader} from '../../src/runtime/appRuntime';
 import {refreshQueries} from '../../src/runtime/queryClient';
 import {i18n} from '../../src/utils/i18n';
 import {subscribeToField} from './phoneState';
 import {applyTextSize} from './textScaling';
+
+const FRAME_DURATION_MS = 16;
 
 const rootElement = document.documentElement;
 
@@ -26,6 +29,10 @@ export function bindPageToPhone(loadRuntime: RuntimeLoader): void {
   i18n.on('languageChanged', language =>
     rootElement.setAttribute('lang', language),
   );
+
+  // A phone's lists mount rows from a timer. Without a deadline, react-native-web waits for an idle
+  // callback instead, which Chromium can withhold after a scroll.
+  InteractionManager.setDeadline(FRAME_DURATION_MS);
 
   applyTextSize();
   subscribeToField('textSize', applyTextSize);

@@ -1,3 +1,4 @@
+import {listDates} from '@michikusa/core/rules/calendar';
 import {QUERY_CACHE_KEY} from '../../src/store/storageRegistry';
 import {listWeights, sendWeightEdits} from '../support/weightRecords';
 import {expect, test} from './support/browserTest';
@@ -63,6 +64,21 @@ test('the graph spaces its points by date', async ({phone, page, walker}) => {
     points => points.map(point => point.getBoundingClientRect().x),
   );
   expect((second - first) / (third - second)).toBeCloseTo(50 / 10);
+});
+
+test('scrolling reaches the oldest entry of a long log', async ({
+  phone,
+  page,
+  walker,
+}) => {
+  const edits = listDates('2026-09-15', '2026-10-14').map(date => ({date}));
+  await sendWeightEdits(walker, ...edits);
+  await phone.launch({walker, path: 'weight'});
+  await phone.getText('これまでの記録').hover();
+  await expect(async () => {
+    await page.mouse.wheel(0, 900);
+    expect(await phone.getButton(/2026年9月15日/).count()).toBe(1);
+  }).toPass();
 });
 
 test('an entry can be added for an earlier date, edited and deleted', async ({

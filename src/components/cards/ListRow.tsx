@@ -7,7 +7,7 @@ import {AppIcon} from '../AppIcon';
 import {AppText} from '../AppText';
 import {IconDisc} from '../IconDisc';
 
-const ROW_CLASS = 'min-h-12 flex-row items-center gap-3';
+const ROW_CLASS = 'min-h-12 flex-row items-center gap-1';
 const WRAPPING_ROW_CLASS = 'flex-row flex-wrap items-center gap-x-3 gap-y-1';
 
 interface ListRowProps {

@@ -27,17 +27,10 @@ export function WelcomeScreen() {
   const otherLanguage = i18n.language === 'ja' ? 'en' : 'ja';
 
   const footer = (
-    <>
-      <PillButton
-        label={t('signIn.welcome.start')}
-        onPress={() => navigation.navigate('SignIn')}
-      />
-      <PillButton
-        variant="text"
-        label={t('signIn.welcome.transfer')}
-        onPress={() => navigation.navigate('TransferEntry')}
-      />
-    </>
+    <PillButton
+      label={t('signIn.welcome.start')}
+      onPress={() => navigation.navigate('SignIn')}
+    />
   );
 
   return (
@@ -77,6 +70,12 @@ export function WelcomeScreen() {
         />
         <ListRow icon={Gift} hue="orange" title={t('signIn.welcome.win')} />
       </View>
+      <PillButton
+        variant="text"
+        label={t('signIn.welcome.transfer')}
+        onPress={() => navigation.navigate('TransferEntry')}
+        className="-mb-6 mt-auto"
+      />
     </Screen>
   );
 }

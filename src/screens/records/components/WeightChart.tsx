@@ -42,6 +42,8 @@ export function WeightChart({entries, firstDate, lastDate}: WeightChartProps) {
             // The library would label each point with its x value.
             labelComponent: () => null,
           }))}
+          // The library otherwise runs five unused animations in a row, for four seconds.
+          animationDuration={0}
           xOffset={0}
           xScale={dayWidth}
           initialSpacing={PLOT_INSET}

@@ -4,6 +4,9 @@ import {useTranslation} from 'react-i18next';
 import type {BarUnit} from '../../helpers/historyPages';
 import {useDateFormat} from '../common/useDateFormat';
 
+// Seven three-letter names overlap on a narrow phone.
+const AXIS_WEEKDAY_LENGTH = 2;
+
 export function usePeriodLabels(unit: BarUnit) {
   const {t} = useTranslation();
   const {formatDay, formatMonth, getNamedParts} = useDateFormat();
@@ -20,10 +23,17 @@ export function usePeriodLabels(unit: BarUnit) {
     return first === last ? first : t('records.range', {first, last});
   }
 
+  function formatAxisLabel({firstDate}: DateRange) {
+    const parts = getNamedParts(firstDate);
+    return t(`records.steps.axis.${unit}`, {
+      ...parts,
+      weekday: parts.weekday?.slice(0, AXIS_WEEKDAY_LENGTH),
+    });
+  }
+
   return {
     formatShortDate,
-    formatAxisLabel: ({firstDate}: DateRange) =>
-      t(`records.steps.axis.${unit}`, getNamedParts(firstDate)),
+    formatAxisLabel,
     formatPeriod: (range: DateRange) =>
       formatRange(
         range,
