@@ -177,6 +177,7 @@ test('the unsent prize of a deleted account is passed on', async ({
   await sendAsAdministrator(server, staffPrizeRoutes.exportCsv, {body: {}});
   await winner.api.account.deleteAccount();
   await openHelpDesk(page, server, '/prizes');
+  await expect(page.getByRole('checkbox', {name: 'すべて選択'})).toBeDisabled();
   await clickButton(page, '発送せずに繰り上げる');
   await submitDialog(page, '発送せずに繰り上げる');
   await expect(page.getByRole('cell', {name: /^失効/})).toBeVisible();

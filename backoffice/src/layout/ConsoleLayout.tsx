@@ -104,7 +104,12 @@ export function ConsoleLayout({children}: PropsWithChildren) {
                 <MenuIcon />
               </IconButton>
             )}
-            <Typography fontWeight="bold" color="textSecondary" flexGrow={1}>
+            <Typography
+              fontWeight="bold"
+              color="textSecondary"
+              flex="1 1 3rem"
+              noWrap
+            >
               {getCityName(session, language)}
             </Typography>
             <PreferenceButtons />

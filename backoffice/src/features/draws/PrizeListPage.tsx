@@ -110,7 +110,7 @@ export function PrizeListPage() {
           padding="checkbox"
           render={prize => <PrizeCheckbox prize={prize} />}
         />
-        <TableColumn source="title" label="draws.reward" />
+        <TableColumn source="title" label="draws.reward" sx={{minWidth: 180}} />
         <TableColumn source="entryNumber" label="draws.entryNumber" />
         <TableColumn<StaffPrize>
           source="priority"

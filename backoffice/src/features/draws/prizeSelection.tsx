@@ -6,9 +6,13 @@ import {useListContext, useTranslate} from 'react-admin';
 import {ConfirmDialog} from '../../components/ConfirmDialog';
 import {usePrizeDispatch} from './usePrizeDispatch';
 
-// A prize claimed after the last export has no label, so it must not be swept into a batch.
-function isSelectable({status, isAddressLocked}: StaffPrize): boolean {
-  return status === 'claimed' && isAddressLocked;
+// A batch must not include a prize that may be unsent: one that is not exported, or a deleted account's.
+function isSelectable({
+  status,
+  accountStatus,
+  isAddressLocked,
+}: StaffPrize): boolean {
+  return status === 'claimed' && isAddressLocked && accountStatus !== 'deleted';
 }
 
 /** Counts only the rows on the current page, so that nothing out of sight is dispatched. */
