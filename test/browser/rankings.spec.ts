@@ -65,3 +65,19 @@ test("an offline phone does not show last week's list in a new week", async ({
   await expect(phone.getText('読み込めませんでした')).toBeVisible();
   await expect(phone.getText('かもめ')).toBeHidden();
 });
+
+test("the list's cells are contiguous, so that every scroll offset maps to a row", async ({
+  server,
+  phone,
+  walker,
+}) => {
+  await openRanking({server, phone, walker}, [RIVAL]);
+  const gap = await phone
+    .getButton(/かもめ/)
+    .evaluate(
+      ({parentElement: cell}) =>
+        cell.nextElementSibling.getBoundingClientRect().top -
+        cell.getBoundingClientRect().bottom,
+    );
+  expect(gap).toBe(0);
+});

@@ -4,9 +4,17 @@ import {
   type ReactElement,
   type ReactNode,
 } from 'react';
-import {FlatList, View} from 'react-native';
+import {FlatList, StyleSheet, View} from 'react-native';
 import {ScreenFrame, type ScreenFrameProps} from './ScreenFrame';
-import {useScrollProps, type RefreshProps} from './useScrollProps';
+import {PAGE_GAP, useScrollProps, type RefreshProps} from './useScrollProps';
+
+// FlatList finds no row at an offset inside a `gap`, and then mounts every row from the first.
+const styles = StyleSheet.create({
+  content: {gap: 0},
+  header: {paddingBottom: PAGE_GAP},
+  separator: {height: PAGE_GAP},
+  footer: {paddingTop: PAGE_GAP},
+});
 
 interface ListScreenProps<Item> extends ScreenFrameProps, RefreshProps {
   items: readonly Item[] | undefined;
@@ -33,6 +41,10 @@ function MemoizedRow<Item>({item, index, renderItem}: RowProps<Item>) {
   return useDeferredValue(row);
 }
 
+function RowSeparator() {
+  return <View style={styles.separator} />;
+}
+
 /** A `Screen` for lists that can be long: it renders only the rows near the viewport. */
 export function ListScreen<Item>({
   items,
@@ -54,12 +66,19 @@ export function ListScreen<Item>({
     <ScreenFrame {...frameProps}>
       <FlatList
         {...scrollProps}
+        contentContainerStyle={[
+          scrollProps.contentContainerStyle,
+          styles.content,
+        ]}
         data={areRowsPending ? undefined : items}
         keyExtractor={getItemKey}
         renderItem={({item, index}) => (
           <MemoizedRow item={item} index={index} renderItem={renderItem} />
         )}
+        ItemSeparatorComponent={RowSeparator}
+        ListHeaderComponentStyle={styles.header}
         ListHeaderComponent={<View className="gap-4">{children}</View>}
+        ListFooterComponentStyle={styles.footer}
         ListFooterComponent={areRowsPending ? null : listFooter}
         onEndReached={areRowsPending ? undefined : onEndReached}
         initialNumToRender={initialRowCount}

@@ -4,12 +4,14 @@ import {RefreshControl, type ScrollViewProps} from 'react-native';
 import {useSafeAreaInsets} from 'react-native-safe-area-context';
 import {TAB_BAR_CLEARANCE} from '../../constants/theme';
 
+export const PAGE_GAP = 16;
+
 const PAGE_COLUMN = {
   width: '100%',
   maxWidth: 450,
   alignSelf: 'center',
   flexGrow: 1,
-  gap: 16,
+  gap: PAGE_GAP,
   paddingHorizontal: 20,
   paddingTop: 16,
 } as const;
