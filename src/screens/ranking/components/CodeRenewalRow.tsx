@@ -27,7 +27,7 @@ export function CodeRenewalRow({group}: {group: GroupDetail}) {
         icon={Refresh}
         hue="sky"
         title={t('ranking.renew.title')}
-        subtitle={t('ranking.renew.current', {code: group.joinCode})}
+        subtitle={group.joinCode}
         onPress={() => setIsConfirming(true)}
       />
       <ConfirmSheet
