@@ -1,10 +1,10 @@
 import type {Recovery} from '@michikusa/core/contract/staff/recoveries';
+import {formatContact} from '@michikusa/core/rules/formatContact';
 import {Stack} from '@mui/material';
 import {useTranslate} from 'react-admin';
 import {useStaffSession} from '../../../auth/session';
 import {LabelledValue, SecondaryText} from '../../../components/textParts';
 import {ConfirmButton} from '../../../forms/actionButtons';
-import {formatContact} from '../formatContact';
 import {recoveryApi} from '../helpDeskApi';
 
 export function RecoveryActions({recovery}: {recovery: Recovery}) {

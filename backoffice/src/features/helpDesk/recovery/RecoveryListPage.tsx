@@ -2,13 +2,13 @@ import {
   RECOVERY_NOTICE_RETRY_DAYS,
   type Recovery,
 } from '@michikusa/core/contract/staff/recoveries';
+import {formatContact} from '@michikusa/core/rules/formatContact';
 import {useTranslate} from 'react-admin';
 import {StatusChip, type StatusTone} from '../../../components/StatusChip';
 import {SecondaryText} from '../../../components/textParts';
 import {JapanDateTimeField} from '../../../lists/JapanDateTimeField';
 import {ListPage} from '../../../lists/ListPage';
 import {TableColumn} from '../../../lists/tableColumns';
-import {formatContact} from '../formatContact';
 import {WalkerLink} from '../walkerLabels';
 import {RecoveryActions} from './RecoveryActions';
 

@@ -1,11 +1,11 @@
 import type {WalkerDetail} from '@michikusa/core/contract/staff/helpDesk';
+import {formatContact} from '@michikusa/core/rules/formatContact';
 import {Stack} from '@mui/material';
 import {useTranslate} from 'react-admin';
 import {Columns} from '../../../components/Columns';
 import {SectionCard} from '../../../components/SectionCard';
 import {LabelledValue} from '../../../components/textParts';
 import {useFormatters} from '../../../i18n/useFormatters';
-import {formatContact} from '../formatContact';
 import {ResetNameButton} from '../names/ResetNameButton';
 import {RequestRecoveryButton} from '../recovery/RequestRecoveryButton';
 import {WalkerStatus} from '../walkerLabels';
