@@ -74,6 +74,17 @@ test('a standing donation set from the donation result appears in My giving on 1
   await expect(phone.getText('25円分（見込み）')).toBeVisible();
 });
 
+test('Home says that a standing donation takes the remaining points', async ({
+  phone,
+  server,
+  walker,
+}) => {
+  await grantPoints(server, walker.id, 350);
+  await saveStandingDonation(walker);
+  await phone.launch({walker});
+  await expect(phone.getText(/3月31日.*に自動で寄付されます/)).toBeVisible();
+});
+
 test('a standing donation stays on until the server confirms turning it off', async ({
   phone,
   page,

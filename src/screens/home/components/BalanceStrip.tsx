@@ -17,6 +17,7 @@ import {useAppNavigation} from '../../../navigation/useAppNavigation';
 import {getUnexpiredBalance} from '../../../utils/helpers/balance';
 import {formatInteger} from '../../../utils/helpers/numbers';
 import {useDateFormat} from '../../../utils/hooks/common/useDateFormat';
+import {useStandingDonation} from '../../../utils/hooks/impact/useStandingDonation';
 
 export function BalanceStrip({
   summary,
@@ -29,11 +30,14 @@ export function BalanceStrip({
   const navigation = useAppNavigation();
   const {formatDate} = useDateFormat();
   const balance = getUnexpiredBalance(summary, date);
+  const hasStandingDonation = useStandingDonation().data?.isEnabled;
 
   return (
     <Card
       className="gap-2"
-      isUrgent={balance > 0 && isExpiryWarningPeriod(date)}
+      isUrgent={
+        balance > 0 && !hasStandingDonation && isExpiryWarningPeriod(date)
+      }
       onPress={() => navigation.navigate('Tabs', {screen: 'Give'})}
     >
       <Glow hue="violet" />
@@ -55,10 +59,13 @@ export function BalanceStrip({
       </View>
       {balance > 0 && (
         <AppText variant="caption" tone="secondary">
-          {t('home.expiring', {
-            count: balance,
-            date: formatDate(summary.expiresOn),
-          })}
+          {t(
+            hasStandingDonation ? 'give.wallet.standingDate' : 'home.expiring',
+            {
+              count: balance,
+              date: formatDate(summary.expiresOn),
+            },
+          )}
         </AppText>
       )}
     </Card>
