@@ -7,7 +7,9 @@ export async function submitPlan(page, values) {
   await expect(page.getByText('換算率と上限')).toBeVisible();
   await fillFields(page, values);
   await clickButton(page, '保存');
-  await expect(page.getByText('学校ごとの配分')).toBeVisible();
+  await expect(
+    page.getByRole('heading', {name: '学校ごとの配分'}),
+  ).toBeVisible();
 }
 
 export async function confirmApproval(page) {
