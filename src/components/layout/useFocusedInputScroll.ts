@@ -1,6 +1,7 @@
 import {useEffect, useRef, type RefObject} from 'react';
 import {
   Keyboard,
+  PixelRatio,
   TextInput,
   type ScrollView,
   type ScrollViewProps,
@@ -25,8 +26,8 @@ export function useFocusedInputScroll(
       TextInput.State.currentlyFocusedInput()?.measureLayout(
         scrollNode,
         (_left, top, _width, height) => {
-          const minOffset =
-            top + height + INPUT_CLEARANCE - viewport.current.height;
+          const clearance = INPUT_CLEARANCE * PixelRatio.getFontScale();
+          const minOffset = top + height + clearance - viewport.current.height;
           if (viewport.current.offset < minOffset) {
             scrollRef.current?.scrollTo({y: minOffset});
           }
