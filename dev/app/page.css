@@ -28,6 +28,11 @@ body {
   overflow: hidden;
 }
 
+/* A phone detaches inactive tabs. In a browser they are only stacked behind the active one. */
+#app [style*='z-index: -1'] > [aria-hidden='true'] {
+  content-visibility: hidden;
+}
+
 /* Hinting erases this font's underscore at some sizes on low-density screens. */
 * {
   text-rendering: geometricPrecision;

@@ -38,13 +38,15 @@ export function createTextIcon(
 
 function drawCity(map: L.Map): void {
   for (const [className, shapes, isArea] of LAYERS) {
-    for (const shape of shapes) {
-      const createShape = isArea ? L.polygon : L.polyline;
-      createShape(shape.map(toCityCoordinate), {
-        className,
-        interactive: false,
-      }).addTo(map);
-    }
+    const lines = shapes.map(shape => shape.map(toCityCoordinate));
+    const options = {className, pane: 'tilePane', interactive: false};
+    const layer = isArea
+      ? L.polygon(
+          lines.map(ring => [ring]),
+          {...options, fillRule: 'nonzero'},
+        )
+      : L.polyline(lines, options);
+    layer.addTo(map);
   }
   for (const [name, offset] of PLACE_LABELS) {
     L.marker(toCityCoordinate(offset), {
@@ -56,29 +58,43 @@ function drawCity(map: L.Map): void {
   }
 }
 
+const MAP_OPTIONS: L.MapOptions = {
+  center: CITY_CENTER,
+  zoom: 13,
+  maxZoom: 18,
+  zoomSnap: 0,
+  attributionControl: false,
+  scrollWheelZoom: false,
+  // Taking the focus would scroll the page between a press and its click.
+  keyboard: false,
+  // An animation that ends after the map is removed throws.
+  zoomAnimation: false,
+};
+
 /** A Leaflet map of the demo city, drawn without tiles, in the element given `containerRef`. */
 export function useBaseMap() {
   const containerRef = useRef<HTMLDivElement>(null);
   const [map, setMap] = useState<L.Map>();
 
+  // A phone builds its map off the JavaScript thread. Here each step is a task of its own.
   useEffect(() => {
-    const createdMap = L.map(containerRef.current as HTMLElement, {
-      center: CITY_CENTER,
-      zoom: 13,
-      maxZoom: 18,
-      zoomSnap: 0,
-      attributionControl: false,
-      scrollWheelZoom: false,
-      // Taking the focus would scroll the page between a press and its click.
-      keyboard: false,
-      // An animation that ends after the map is removed throws.
-      zoomAnimation: false,
+    const container = containerRef.current as HTMLElement;
+    let createdMap: L.Map | undefined;
+    const timer = setTimeout(() => {
+      createdMap = L.map(container, MAP_OPTIONS);
+      L.control.scale({imperial: false}).addTo(createdMap);
+      setMap(createdMap);
     });
-    drawCity(createdMap);
-    L.control.scale({imperial: false}).addTo(createdMap);
-    setMap(createdMap);
-    return () => void createdMap.remove();
+    return () => {
+      clearTimeout(timer);
+      createdMap?.remove();
+    };
   }, []);
+
+  useEffect(() => {
+    const timer = setTimeout(() => map && drawCity(map));
+    return () => clearTimeout(timer);
+  }, [map]);
 
   return {containerRef, map};
 }
