@@ -4,6 +4,7 @@ import {createInstance} from 'i18next';
 import {initReactI18next} from 'react-i18next';
 import en from '../../translations/en';
 import ja from '../../translations/ja';
+import {NUMBER_FORMAT} from './helpers/numbers';
 
 declare module 'i18next' {
   interface CustomTypeOptions {
@@ -27,6 +28,9 @@ void i18n.use(initReactI18next).init({
   // React Native renders text, not HTML.
   interpolation: {escapeValue: false},
 });
+
+// The built-in formatter creates and keeps an Intl.NumberFormat for each distinct value.
+i18n.services.formatter?.add('number', value => NUMBER_FORMAT.format(value));
 
 export function getCurrentLanguage(): Language {
   return i18n.language === 'en' ? 'en' : 'ja';

@@ -26,8 +26,6 @@ interface ListScreenProps<Item> extends ScreenFrameProps, RefreshProps {
   onEndReached?: () => void;
   /** Lower it where the first screen has room for few rows. */
   initialRowCount?: number;
-  /** How many rows one task mounts. Short rows need more, to keep ahead of scrolling. */
-  rowsPerBatch?: number;
 }
 
 type RowProps<Item> = Pick<ListScreenProps<Item>, 'renderItem'> & {
@@ -54,7 +52,6 @@ export function ListScreen<Item>({
   listFooter,
   onEndReached,
   initialRowCount = 10,
-  rowsPerBatch = 3,
   onRefresh,
   ...frameProps
 }: ListScreenProps<Item>) {
@@ -83,7 +80,7 @@ export function ListScreen<Item>({
         onEndReached={areRowsPending ? undefined : onEndReached}
         initialNumToRender={initialRowCount}
         windowSize={5}
-        maxToRenderPerBatch={rowsPerBatch}
+        maxToRenderPerBatch={3}
         updateCellsBatchingPeriod={25}
       />
     </ScreenFrame>

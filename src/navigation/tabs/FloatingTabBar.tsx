@@ -1,5 +1,5 @@
 import type {BottomTabBarProps} from '@react-navigation/bottom-tabs';
-import {useCallback, useState} from 'react';
+import {useCallback, useEffect, useState} from 'react';
 import {View} from 'react-native';
 import {SlidingIndicator} from '../../components/layout/SlidingIndicator';
 import {FLOATING_SHADOW} from '../../constants/theme';
@@ -16,17 +16,16 @@ export function FloatingTabBar({state, navigation, insets}: BottomTabBarProps) {
     ? state.routeNames.indexOf(pressedName)
     : state.index;
 
-  // Navigation renders synchronously, so the bar commits its response in a task before it.
-  const selectTab = useCallback(
-    (name: string) => {
-      setPressedName(name);
-      setTimeout(() => {
-        navigation.navigate(name);
-        setPressedName(null);
-      });
-    },
-    [navigation],
-  );
+  // The touch, the bar's response and navigation each take a task, because each renders synchronously.
+  const selectTab = useCallback((name: string) => {
+    setTimeout(() => setPressedName(name));
+  }, []);
+  useEffect(() => {
+    if (pressedName) {
+      navigation.navigate(pressedName);
+      setPressedName(null);
+    }
+  }, [navigation, pressedName]);
 
   return (
     <View

@@ -8,6 +8,7 @@ import type {RankingPeriod} from '@michikusa/core/rules/rankings';
 import {useCallback, useState} from 'react';
 import {useTranslation} from 'react-i18next';
 import {QueryView} from '../../components/feedback/QueryView';
+import {Deferred} from '../../components/layout/Deferred';
 import {ListScreen} from '../../components/layout/ListScreen';
 import {MainHeader} from '../../components/layout/MainHeader';
 import {Sheet} from '../../components/sheets/Sheet';
@@ -63,7 +64,6 @@ export function RankingScreen() {
         // Rows have no state, so another scope or period updates them instead of mounting new ones.
         getItemKey={(_entry, index) => String(index)}
         renderItem={renderEntry}
-        rowsPerBatch={4}
         onRefresh={() => refreshQueries(queryClient)}
       >
         <TopTabs
@@ -76,7 +76,11 @@ export function RankingScreen() {
         />
         <PeriodChoice period={period} onSelect={setPeriod} />
         <QueryView query={query}>
-          {ranking => <RankingSummary scope={scope} ranking={ranking} />}
+          {ranking => (
+            <Deferred>
+              <RankingSummary scope={scope} ranking={ranking} />
+            </Deferred>
+          )}
         </QueryView>
       </ListScreen>
       {selection && (

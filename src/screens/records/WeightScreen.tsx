@@ -66,6 +66,10 @@ function WeightRow({entry}: {entry: LoggedWeight}) {
   );
 }
 
+function renderWeightRow(entry: LoggedWeight) {
+  return <WeightRow entry={entry} />;
+}
+
 export function WeightScreen() {
   const {t} = useTranslation();
   const navigation = useAppNavigation();
@@ -79,7 +83,8 @@ export function WeightScreen() {
       header={<InnerHeader title={t('records.weight.title')} />}
       items={entries}
       getItemKey={entry => entry.date}
-      renderItem={entry => <WeightRow entry={entry} />}
+      renderItem={renderWeightRow}
+      initialRowCount={2}
       onRefresh={refreshRecords}
       footer={
         <PillButton

@@ -1,8 +1,8 @@
 // Japanese and English group digits alike.
-const INTEGER_FORMAT = new Intl.NumberFormat('en-US');
+export const NUMBER_FORMAT = new Intl.NumberFormat('en-US');
 
 export function formatInteger(value: number): string {
-  return INTEGER_FORMAT.format(Math.round(value));
+  return NUMBER_FORMAT.format(Math.round(value));
 }
 
 /** One decimal place, without the unit. */

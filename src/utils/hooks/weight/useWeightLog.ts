@@ -1,3 +1,4 @@
+import {useMemo} from 'react';
 import {mergeWeightChanges} from '../../helpers/weightLog';
 import {useRuntime} from '../common/useRuntime';
 import {useScreenQuery} from '../common/useScreenQuery';
@@ -15,12 +16,16 @@ export function useWeightLog() {
   });
   // Home's reply is cached from the first launch, so the height is known offline too.
   const heightCm = useHome().data?.heightCm;
-  const changes = usePendingRecords().filter(
-    record => record.kind === 'weight',
+  const pendingRecords = usePendingRecords();
+  const storedEntries = query.data?.entries;
+  const entries = useMemo(
+    () =>
+      mergeWeightChanges(
+        storedEntries ?? [],
+        pendingRecords.filter(record => record.kind === 'weight'),
+        heightCm,
+      ),
+    [storedEntries, pendingRecords, heightCm],
   );
-  return {
-    query,
-    heightCm,
-    entries: mergeWeightChanges(query.data?.entries ?? [], changes, heightCm),
-  };
+  return {query, heightCm, entries};
 }
