@@ -17,12 +17,13 @@ import {loadWalks} from './walks';
 import {loadWeights} from './weights';
 
 const LOADERS: ((context: DemoContext) => Promise<void>)[] = [
+  // First, so that these old awards do not top the ledgers, which list entries as they were posted.
+  loadSurveys,
   loadHistory,
   loadStaff,
   loadRewards,
   loadWeights,
   loadNotices,
-  loadSurveys,
   loadWalks,
   loadGroups,
   loadDraws,

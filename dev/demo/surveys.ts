@@ -3,7 +3,6 @@ import type {
   SurveyQuestion,
 } from '@michikusa/core/contract/surveyQuestions';
 import {SURVEY_POINTS} from '@michikusa/core/rules/awards';
-import {getFiscalYearAt} from '@michikusa/core/rules/calendar';
 import {getSurvey} from '../../server/src/modules/surveys/queries';
 import {answerSurvey} from '../../server/src/modules/surveys/answerSurvey';
 import {fixClock, getRelativeTime, type DemoContext} from './demoContext';
@@ -171,9 +170,6 @@ export async function loadSurveys(context: DemoContext): Promise<void> {
       .returning('id')
       .executeTakeFirstOrThrow();
     const answeredAt = getRelativeTime(context, openingDayOffset + 1);
-    // An earlier fiscal year is closed to awards by now.
-    if (getFiscalYearAt(answeredAt) === getFiscalYearAt(context.clock.now())) {
-      await loadAnswers(fixClock(context, answeredAt), id, survey);
-    }
+    await loadAnswers(fixClock(context, answeredAt), id, survey);
   }
 }
