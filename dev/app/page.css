@@ -33,6 +33,11 @@ body {
   content-visibility: hidden;
 }
 
+/* Focusing a sheet's button while it slides in would scroll its frame, which a phone never does. */
+[aria-modal] [style*='overflow: hidden'] {
+  overflow: clip !important;
+}
+
 /* Hinting erases this font's underscore at some sizes on low-density screens. */
 * {
   text-rendering: geometricPrecision;
