@@ -1,3 +1,4 @@
+import {auditBackofficePage} from './support/auditBackofficePage';
 import {clickButton, fillFields, openBackoffice} from './support/backoffice';
 import {expect, test} from './support/browserTest';
 
@@ -20,14 +21,17 @@ test.describe('an empty installation', () => {
     await clickButton(page, '地区を追加');
     await fillFields(page.getByRole('group', {name: '地区2'}), {名前: '西区'});
     await clickButton(page, '地区2を上へ');
+    await auditBackofficePage(page, 'setup-wards');
     await clickButton(page, '次へ');
 
     await fillFields(page, {
       '利用規約（日本語）': '規約の本文',
       'プライバシーポリシー（日本語）': '方針の本文',
     });
+    await auditBackofficePage(page, 'setup-terms');
     await clickButton(page, '次へ');
     await fillFields(page, {登録特典のポイント: '１００'});
+    await auditBackofficePage(page, 'setup-points');
     await clickButton(page, '設定を完了する');
 
     await expect(

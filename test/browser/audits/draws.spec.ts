@@ -1,6 +1,7 @@
 import {DAY_MS} from '@michikusa/core/rules/calendar';
 import {insertIllustration} from '../../../dev/demo/images';
 import {REWARD_ILLUSTRATIONS} from '../../../dev/demo/rewardIllustrations';
+import {cancelReward} from '../../../server/src/modules/draws/cancelReward';
 import {reassignPrizes} from '../../../server/src/modules/draws/reassignPrizes';
 import {
   claimPrize,
@@ -83,6 +84,28 @@ test("a lost entry and the draw's record pass the audit", async ({
   await phone.pressButton('抽選の記録を見る');
   await expect(phone.getText('番（繰り上げ）')).toBeVisible();
   await auditScreen(phone, 'draw-record');
+});
+
+test("an alternate's win passes the audit", async ({phone, server}) => {
+  const {reward, drawnWalkers} = await createIllustratedDraw(server);
+  server.clock.advanceTime(15 * DAY_MS);
+  await reassignPrizes(server.context);
+  await phone.launch({
+    walker: drawnWalkers[2],
+    path: `draws/${reward.id}/result`,
+  });
+  await expect(phone.getText('繰り上げで')).toBeVisible();
+  await auditScreen(phone, 'draw-alternate');
+});
+
+test('a cancelled prize passes the audit', async ({phone, server}) => {
+  const {reward, walkers} = await createClosedReward(server, [3], {
+    title: TITLE,
+  });
+  await cancelReward(server.context, null, reward.id, '賞品を用意できないため');
+  await phone.launch({walker: walkers[0], path: `rewards/${reward.id}`});
+  await expect(phone.getText(/中止になりました/)).toBeVisible();
+  await auditScreen(phone, 'prize-cancelled');
 });
 
 test("a result's and its claim form's query states pass the audit", async ({
