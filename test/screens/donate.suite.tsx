@@ -1,5 +1,4 @@
 import {act, screen} from '@testing-library/react-native';
-import {TAB_ROLE} from '../../src/constants/accessibility';
 import {FAKE_REWARD, FAKE_SCHOOLS} from '../fakes/api/fixtures';
 import {
   createSignedInPhone,
@@ -60,9 +59,10 @@ describe('choosing a school', () => {
     expect(await screen.findByText('桜台小学校')).toBeOnTheScreen();
   });
 
-  test('a ward tab narrows the list', async () => {
+  test('choosing a ward narrows the list', async () => {
     await launchSignedInApp('donate');
-    await pressControl(TAB_ROLE, '北区');
+    await pressButton(/地区でしぼりこむ/);
+    await pressControl('radio', '北区');
     expect(screen.getByText('桜台小学校')).toBeOnTheScreen();
     expect(screen.queryByText('緑ヶ丘小学校')).toBeNull();
   });

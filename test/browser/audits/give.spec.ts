@@ -171,3 +171,17 @@ test("a reward's and its entry form's query states pass the audit", async ({
   await phone.pressButton('この賞品に応募する');
   await auditQueryStates(phone, 'entry-form', phone.getText('使う応募券'));
 });
+
+test('the ward filter passes the audit', async ({
+  phone,
+  page,
+  server,
+  walker,
+}) => {
+  await insertSchool(server.db, {ward: '北区'});
+  await insertSchool(server.db, {name: LONG_SCHOOL_NAME, ward: '南区'});
+  await phone.launch({walker, path: 'schools'});
+  await phone.pressButton(/地区でしぼりこむ/);
+  await expect(page.getByRole('radio', {name: 'すべての地区'})).toBeChecked();
+  await auditScreen(phone, 'ward-filter');
+});

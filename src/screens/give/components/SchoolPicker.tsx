@@ -1,4 +1,5 @@
 import type {School} from '@michikusa/core/contract/schools';
+import Location from 'iconsax-react-nativejs/dist/esm/Location';
 import SearchNormal1 from 'iconsax-react-nativejs/dist/esm/SearchNormal1';
 import Teacher from 'iconsax-react-nativejs/dist/esm/Teacher';
 import {useState, type ReactNode} from 'react';
@@ -7,12 +8,12 @@ import {View} from 'react-native';
 import {AppText} from '../../../components/AppText';
 import {Card} from '../../../components/cards/Card';
 import {QueryView} from '../../../components/feedback/QueryView';
+import {ChoiceRow} from '../../../components/form/ChoiceRow';
 import {OptionRow} from '../../../components/form/OptionRow';
 import {TextBox} from '../../../components/form/TextBox';
 import {InnerHeader} from '../../../components/layout/InnerHeader';
 import {ListScreen} from '../../../components/layout/ListScreen';
 import {Tag} from '../../../components/Tag';
-import {TopTabs} from '../../../components/TopTabs';
 import {sortFurthestFirst} from '../../../utils/helpers/schoolProgress';
 import {searchSchools} from '../../../utils/helpers/schoolSearch';
 import {useLastDonatedSchool} from '../../../utils/hooks/schools/useLastDonatedSchool';
@@ -99,22 +100,30 @@ export function SchoolPicker({
               <SchoolRow school={null} />
             </Card>
           )}
+          {wards.length > 1 && (
+            <Card>
+              <ChoiceRow
+                title={t('give.schools.wardFilter')}
+                icon={Location}
+                hue="sky"
+                choices={[
+                  {value: ALL_WARDS, label: t('give.schools.allWards')},
+                  ...wards.map(ward => ({
+                    value: ward,
+                    label: getWardName(ward),
+                  })),
+                ]}
+                selectedValue={selectedWard}
+                onSelect={setSelectedWard}
+              />
+            </Card>
+          )}
           {schools.some(school => school.targetYen !== null) && (
             <OptionRow
               role="checkbox"
               label={t('impact.schools.furthestFirst')}
               isChecked={isFurthestFirst}
               onPress={() => setIsFurthestFirst(!isFurthestFirst)}
-            />
-          )}
-          {wards.length > 1 && (
-            <TopTabs
-              tabs={[
-                {value: ALL_WARDS, label: t('give.schools.allWards')},
-                ...wards.map(ward => ({value: ward, label: getWardName(ward)})),
-              ]}
-              selectedValue={selectedWard}
-              onSelect={setSelectedWard}
             />
           )}
         </>

@@ -11,7 +11,7 @@ import {useAppNavigation} from '../../../navigation/useAppNavigation';
 import {THEME_PREFERENCES} from '../../../store/preferences';
 import {useRuntime} from '../../../utils/hooks/common/useRuntime';
 import {getCurrentLanguage} from '../../../utils/i18n';
-import {ChoiceSetting} from './ChoiceSetting';
+import {ChoiceRow} from '../../../components/form/ChoiceRow';
 
 export function PhoneSettings() {
   const {t} = useTranslation();
@@ -21,7 +21,7 @@ export function PhoneSettings() {
 
   return (
     <Card>
-      <ChoiceSetting
+      <ChoiceRow
         title={t('settings.language')}
         icon={Global}
         hue="sky"
@@ -32,7 +32,7 @@ export function PhoneSettings() {
         selectedValue={getCurrentLanguage()}
         onSelect={language => preferences.saveState({language})}
       />
-      <ChoiceSetting
+      <ChoiceRow
         title={t('settings.theme.title')}
         icon={Sun1}
         hue="yellow"

@@ -1,11 +1,11 @@
 import type {Hue} from '@michikusa/core/brand/palette';
 import {useState} from 'react';
-import {ListRow} from '../../../components/cards/ListRow';
-import {type Choice, ChoiceGroup} from '../../../components/form/ChoiceGroup';
-import {Sheet} from '../../../components/sheets/Sheet';
+import {ListRow} from '../cards/ListRow';
+import {type Choice, ChoiceGroup} from './ChoiceGroup';
+import {Sheet} from '../sheets/Sheet';
 import type {Icon} from 'iconsax-react-nativejs';
 
-interface ChoiceSettingProps<Value> {
+interface ChoiceRowProps<Value> {
   title: string;
   icon: Icon;
   hue: Hue;
@@ -14,14 +14,15 @@ interface ChoiceSettingProps<Value> {
   onSelect: (value: Value) => unknown;
 }
 
-export function ChoiceSetting<Value>({
+/** A row that shows the selected choice, and opens a sheet to change it. */
+export function ChoiceRow<Value>({
   title,
   icon,
   hue,
   choices,
   selectedValue,
   onSelect,
-}: ChoiceSettingProps<Value>) {
+}: ChoiceRowProps<Value>) {
   const [isOpen, setIsOpen] = useState(false);
   const selectedLabel = choices.find(
     choice => choice.value === selectedValue,
