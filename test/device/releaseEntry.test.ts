@@ -31,6 +31,7 @@ const REPLIES = {
   },
   '/v1/notices': {notices: [NOTICE], unreadCount: 1, nextCursor: null},
   '/v1/points': {balance: 100, tickets: 0, expiresOn: '2027-03-31'},
+  '/v1/standing-donation': {isEnabled: false, school: null},
 };
 
 /** Leaves on the phone what an earlier foreground run would have stored. */

@@ -92,7 +92,8 @@ describe('the keyboard', () => {
   }
 
   test('scrolls a covered input into view', async () => {
-    expect(await showKeyboard(400)).toEqual([[{y: 232}]]);
+    // React Native's Jest preset has a font scale of 2, which doubles the clearance to 64.
+    expect(await showKeyboard(400)).toEqual([[{y: 264}]]);
   });
 
   test('does not move a visible input', async () => {
