@@ -32,8 +32,13 @@ export async function scanForReview({
   const today = toJapanDate(scannedAt);
   const firstDate = addDays(today, -REVIEW_PERIOD_DAYS);
 
-  async function runScan(scan: (trx: Database) => Promise<Finding[]>) {
-    await saveFindings(db, await runBackgroundScan(db, scan));
+  function runScan(
+    scan: (trx: Database) => AsyncIterable<Finding> | Promise<Finding[]>,
+  ) {
+    // The scan's transaction is read-only, so `db` saves the findings.
+    return runBackgroundScan(db, async trx =>
+      saveFindings(db, await scan(trx)),
+    );
   }
 
   await runScan(trx => findImplausibleSteps(trx, firstDate));

@@ -5,30 +5,30 @@ import {
 } from '@michikusa/core/rules/review';
 import {sql} from 'kysely';
 import type {Database} from '../../../db/database';
-import type {Finding} from './findings';
+import {streamFindings, type Finding} from './findings';
 
-export async function findImplausibleSteps(
+export function findImplausibleSteps(
   db: Database,
   firstDate: IsoDate,
-): Promise<Finding[]> {
-  const {rows} = await sql<Finding>`
+): AsyncIterable<Finding> {
+  const findings = sql<Finding>`
     select
       walker_id,
       max(date) as date,
       json_build_object('kind', 'implausibleSteps', 'dayCount', count(*), 'maxSteps', max(steps)) as evidence
     from daily_steps
     where date >= ${firstDate} and steps >= ${IMPLAUSIBLE_DAILY_STEPS} and correction_reason is null
-    group by walker_id`.execute(db);
-  return rows;
+    group by walker_id`;
+  return streamFindings(db, findings);
 }
 
 /** Compares one 64-bit hash of each walker's dates and totals, so the cost is linear in the walker count. */
-export async function findIdenticalHistories(
+export function findIdenticalHistories(
   db: Database,
   firstDate: IsoDate,
   lastDate: IsoDate,
-): Promise<Finding[]> {
-  const {rows} = await sql<Finding>`
+): AsyncIterable<Finding> {
+  const findings = sql<Finding>`
     with histories as (
       select
         walker_id, max(date) as date, count(*) as day_count,
@@ -50,6 +50,6 @@ export async function findIdenticalHistories(
       walker_id, date, related_walker_id,
       json_build_object('kind', 'identicalHistory', 'dayCount', day_count, 'accountCount', account_count) as evidence
     from matches
-    where account_count > 1`.execute(db);
-  return rows;
+    where account_count > 1`;
+  return streamFindings(db, findings);
 }
