@@ -50,6 +50,8 @@ export function createInputStyles({
         },
         input: {
           '&:not(textarea)': {paddingBlock: 12.5},
+          // A date field cannot wrap, so large text must still fit a narrow window.
+          '&[type^="date"]': {fontSize: 'min(1rem, 4.7vw)'},
           '&.Mui-disabled': {WebkitTextFillColor: palette.text.secondary},
         },
         notchedOutline: {
