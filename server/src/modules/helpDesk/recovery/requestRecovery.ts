@@ -5,8 +5,8 @@ import {
 import {addMilliseconds, HOUR_MS} from '@michikusa/core/rules/calendar';
 import type {ServerContext} from '../../../context';
 import {
-  assertSameRequest,
   createIdReusedError,
+  findEarlierAttempt,
 } from '../../../http/idempotency';
 import {lockWalker} from '../../../ledger/postings';
 import {normalizeContact} from '../../../messaging/contact';
@@ -25,13 +25,7 @@ export async function requestRecovery(
 
   const isVerified = await context.db.transaction().execute(async trx => {
     const {contact: oldContact} = await lockWalker(trx, walkerId);
-    const stored = await trx
-      .selectFrom('accountRecoveries')
-      .selectAll()
-      .where('id', '=', id)
-      .executeTakeFirst();
-    if (stored) {
-      assertSameRequest(request, stored);
+    if (await findEarlierAttempt(trx, 'accountRecoveries', request)) {
       return true;
     }
     await assertContactUsable(trx, oldContact, newContact);
