@@ -7,11 +7,11 @@ export type CsvRow = (string | number | boolean | null)[];
 export interface CsvExport {
   fileName: string;
   header: string[];
-  /** Pass an async generator over Kysely's `stream()` where the row count is unbounded. */
+  /** Pass an async generator over Kysely's `stream(CSV_BATCH_SIZE)` where the row count is unbounded. */
   rows: Iterable<CsvRow> | AsyncIterable<CsvRow>;
 }
 
-const LINES_PER_CHUNK = 100;
+export const CSV_BATCH_SIZE = 500;
 // Without it, Japanese Excel reads the file as Shift_JIS.
 const BYTE_ORDER_MARK = '\ufeff';
 // Japanese Excel also starts a formula at a full-width sign.
@@ -22,21 +22,25 @@ function isFormulaText(cell: unknown): boolean {
 }
 
 /** A tab inside the quotes is OWASP's mitigation for Excel, which would display an apostrophe. */
-function formatCsvLine(row: CsvRow): string {
-  const cells = row.map(cell => (isFormulaText(cell) ? `\t${cell}` : cell));
-  return `${Papa.unparse([cells], {quotes: isFormulaText})}\r\n`;
+function formatCsvLines(rows: CsvRow[]): string {
+  const escapedRows = rows.map(row =>
+    row.map(cell => (isFormulaText(cell) ? `\t${cell}` : cell)),
+  );
+  return `${Papa.unparse(escapedRows, {quotes: isFormulaText})}\r\n`;
 }
 
-async function* generateCsvLines({header, rows}: CsvExport) {
-  yield BYTE_ORDER_MARK + formatCsvLine(header);
-  const lines: string[] = [];
+async function* generateCsvChunks({header, rows}: CsvExport) {
+  yield BYTE_ORDER_MARK + formatCsvLines([header]);
+  const batch: CsvRow[] = [];
   for await (const row of rows) {
-    lines.push(formatCsvLine(row));
-    if (lines.length === LINES_PER_CHUNK) {
-      yield lines.splice(0).join('');
+    batch.push(row);
+    if (batch.length === CSV_BATCH_SIZE) {
+      yield formatCsvLines(batch.splice(0));
     }
   }
-  yield* lines;
+  if (batch.length > 0) {
+    yield formatCsvLines(batch);
+  }
 }
 
 /** Streams a CSV download. Return the result from the handler of a route that declares no `response`. */
@@ -47,5 +51,5 @@ export function sendCsv(reply: FastifyReply, csv: CsvExport): FastifyReply {
     .type('text/csv; charset=utf-8')
     .header('content-disposition', `attachment; filename*=UTF-8''${fileName}`)
     .header('cache-control', 'no-store')
-    .send(Readable.from(generateCsvLines(csv), {objectMode: false}));
+    .send(Readable.from(generateCsvChunks(csv), {objectMode: false}));
 }

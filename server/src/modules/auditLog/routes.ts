@@ -8,7 +8,7 @@ import type {ServerContext} from '../../context';
 import type {Database} from '../../db/database';
 import {selectPage} from '../../db/paging';
 import {addRoute} from '../../http/router';
-import {sendCsv} from '../../http/sendCsv';
+import {CSV_BATCH_SIZE, sendCsv} from '../../http/sendCsv';
 import {recordAuditEvent} from './recordAuditEvent';
 import {selectAuditEvents} from './selectAuditEvents';
 
@@ -36,7 +36,9 @@ const CSV_HEADERS = {
 };
 
 async function* generateCsvRows(db: Database, filter: AuditFilter) {
-  const events = selectAuditEvents(db, filter).orderBy('event.id').stream();
+  const events = selectAuditEvents(db, filter)
+    .orderBy('event.id')
+    .stream(CSV_BATCH_SIZE);
   for await (const event of events) {
     yield [
       `${toJapanDate(event.createdAt)} ${toJapanTime(event.createdAt)}`,

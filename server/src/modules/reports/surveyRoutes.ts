@@ -2,7 +2,7 @@ import {reportRoutes} from '@michikusa/core/contract/staff/reports';
 import type {FastifyInstance} from 'fastify';
 import type {ServerContext} from '../../context';
 import {addRoute} from '../../http/router';
-import {sendCsv} from '../../http/sendCsv';
+import {CSV_BATCH_SIZE, sendCsv} from '../../http/sendCsv';
 import {recordAuditEvent} from '../auditLog/recordAuditEvent';
 import {getSurveyResults, listComputedSurveys} from './surveyResults';
 import {REPORT_TEXTS} from './tables/texts';
@@ -101,7 +101,7 @@ export function registerSurveyResultRoutes(
         fileName: `${surveyTitle}-${params.questionIndex + 1}.csv`,
         header: [prompt],
         rows: query
-          ? generateTextRows(query.stream())
+          ? generateTextRows(query.stream(CSV_BATCH_SIZE))
           : [[REPORT_TEXTS[language].hidden]],
       });
     },
