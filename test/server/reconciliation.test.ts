@@ -6,10 +6,7 @@ import {DAY_MS} from '@michikusa/core/rules/calendar';
 import {expect, vi} from 'vitest';
 import {runDueJobs} from '../../dev/server/dueJobs';
 import {buildProgram} from '../../server/src/cli/buildProgram';
-import {
-  RECOUNT_BATCH_SIZE,
-  runReconciliation,
-} from '../../server/src/modules/reconciliation/runReconciliation';
+import {runReconciliation} from '../../server/src/modules/reconciliation/runReconciliation';
 import {syncDay} from '../support/helpDeskRecords';
 import {corruptData, listDifferences} from '../support/reconciliationRecords';
 import {test} from '../support/serverTest';
@@ -82,9 +79,24 @@ test('--json prints one JSON document', async ({server, walker}) => {
   });
 });
 
-test('every walker of every batch is recounted once', async ({server}) => {
-  const walkerCount = 2 * RECOUNT_BATCH_SIZE + 1;
-  await insertWalkersWithWrongBalances(server, walkerCount);
+test('every walker is recounted once, also at the ends of an id range', async ({
+  server,
+}) => {
+  const boundaryIds = [...'0123456789abcdef'].flatMap(digit => [
+    digit.padEnd(32, '0'),
+    digit.padEnd(32, 'f'),
+  ]);
+  await server.db
+    .insertInto('walkers')
+    .values(
+      boundaryIds.map(id => ({
+        id,
+        contact: `${id}@example.com`,
+        createdAt: server.clock.now(),
+      })),
+    )
+    .execute();
+  await insertWalkersWithWrongBalances(server, 200);
   const walkers = await server.db
     .selectFrom('walkers')
     .select('id as walkerId')

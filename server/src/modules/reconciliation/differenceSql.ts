@@ -2,27 +2,23 @@ import type {Difference} from '@michikusa/core/contract/staff/reconciliation';
 import {sql, type RawBuilder} from 'kysely';
 import type {Database} from '../../db/database';
 
-/** Both ends are included. */
-export interface WalkerRange {
-  firstId: string;
-  lastId: string;
-}
+const STREAM_CHUNK_SIZE = 1000;
 
-export function buildRangeSql(
-  {firstId, lastId}: WalkerRange,
-  column = 'walker_id',
-) {
-  return sql<boolean>`${sql.ref(column)} between ${firstId} and ${lastId}`;
-}
-
-/** Returns the rows of `figures` whose two values differ. Its columns are in the order of the alias below. */
-export async function selectDifferences(
+/** Yields the rows of `figures` whose two values differ. Its columns are in the order of the alias below. */
+export function streamDifferences(
   db: Database,
   figures: RawBuilder<unknown>,
-): Promise<Difference[]> {
-  const {rows} = await sql<Difference>`
+): AsyncIterable<Difference> {
+  const differences = sql<Difference>`(
     select * from (${figures}) as figures (kind, walker_id, fiscal_year, reference, expected, actual)
     where expected <> actual
-    order by walker_id, fiscal_year, kind, reference`.execute(db);
-  return rows;
+  )`;
+  return db
+    .selectFrom(differences.as('differences'))
+    .selectAll()
+    .orderBy('walkerId')
+    .orderBy('fiscalYear')
+    .orderBy('kind')
+    .orderBy('reference')
+    .stream(STREAM_CHUNK_SIZE);
 }

@@ -3,7 +3,7 @@ import {FISCAL_YEAR_FIRST_MONTH} from '@michikusa/core/rules/calendar';
 import {STEP_THRESHOLDS} from '@michikusa/core/rules/steps';
 import {sql, type RawBuilder} from 'kysely';
 import {buildJapanDateSql} from '../../db/japanDate';
-import {buildRangeSql, type WalkerRange} from './differenceSql';
+import {buildRangeSql, type WalkerRange} from './walkerRanges';
 
 function buildFiscalYearSql(date: RawBuilder<unknown>) {
   return sql<number>`(
@@ -46,6 +46,8 @@ function buildDaysSql(range: WalkerRange) {
         where ${buildRangeSql(range)}
       ) as synced_days
       join accounts using (walker_id)
+      -- Without the offset, the planner repeats the case expression for each threshold.
+      offset 0
     ) as earning_days`;
 }
 

@@ -1,11 +1,8 @@
 import type {Difference} from '@michikusa/core/contract/staff/reconciliation';
 import {sql} from 'kysely';
 import type {Database} from '../../db/database';
-import {
-  buildRangeSql,
-  selectDifferences,
-  type WalkerRange,
-} from './differenceSql';
+import {streamDifferences} from './differenceSql';
+import {buildRangeSql, type WalkerRange} from './walkerRanges';
 import {buildExpectedEntriesSql, buildFiscalYearAtSql} from './expectedEntries';
 
 /**
@@ -15,9 +12,9 @@ import {buildExpectedEntriesSql, buildFiscalYearAtSql} from './expectedEntries';
 export function recountPoints(
   db: Database,
   range: WalkerRange,
-): Promise<Difference[]> {
+): AsyncIterable<Difference> {
   const isInRange = buildRangeSql(range);
-  return selectDifferences(
+  return streamDifferences(
     db,
     sql`
       with amounts (kind, walker_id, fiscal_year, reference, expected, actual, is_expired) as (

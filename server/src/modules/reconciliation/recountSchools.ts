@@ -1,14 +1,14 @@
 import type {Difference} from '@michikusa/core/contract/staff/reconciliation';
 import {sql} from 'kysely';
 import type {Database} from '../../db/database';
-import {selectDifferences} from './differenceSql';
+import {streamDifferences} from './differenceSql';
 
 /**
  * Compares the running totals with the donations. Donations of deleted accounts no longer tell
  * how many people made them, so they may add anything from one supporter to one each.
  */
-export function recountSchools(db: Database): Promise<Difference[]> {
-  return selectDifferences(
+export function recountSchools(db: Database): AsyncIterable<Difference> {
+  return streamDifferences(
     db,
     sql`
       with amounts as (

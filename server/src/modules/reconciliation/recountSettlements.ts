@@ -98,10 +98,10 @@ async function recountSettlement(
 }
 
 /** Apportions each approved year again, from its donations and the schools that were active at approval. */
-export async function recountSettlements(db: Database): Promise<Difference[]> {
-  const differences: Difference[] = [];
+export async function* recountSettlements(
+  db: Database,
+): AsyncIterable<Difference> {
   for (const settlement of await selectSettlements(db).execute()) {
-    differences.push(...(await recountSettlement(db, settlement)));
+    yield* await recountSettlement(db, settlement);
   }
-  return differences;
 }

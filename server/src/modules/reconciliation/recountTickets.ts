@@ -2,19 +2,16 @@ import type {Difference} from '@michikusa/core/contract/staff/reconciliation';
 import {POINTS_PER_TICKET} from '@michikusa/core/rules/tickets';
 import {sql} from 'kysely';
 import type {Database} from '../../db/database';
-import {
-  buildRangeSql,
-  selectDifferences,
-  type WalkerRange,
-} from './differenceSql';
+import {streamDifferences} from './differenceSql';
+import {buildRangeSql, type WalkerRange} from './walkerRanges';
 
 /** The expected ticket balance is at least 0, so entering more than was issued is a difference too. */
 export function recountTickets(
   db: Database,
   range: WalkerRange,
-): Promise<Difference[]> {
+): AsyncIterable<Difference> {
   const isInRange = buildRangeSql(range);
-  return selectDifferences(
+  return streamDifferences(
     db,
     sql`
       with issued as (
@@ -44,8 +41,8 @@ export function recountTickets(
 }
 
 /** Covers the entrants of deleted accounts as well. */
-export function recountDraws(db: Database): Promise<Difference[]> {
-  return selectDifferences(
+export function recountDraws(db: Database): AsyncIterable<Difference> {
+  return streamDifferences(
     db,
     sql`
       select kind, null::uuid, null::integer, title, coalesce(expected, 0), coalesce(actual, 0)

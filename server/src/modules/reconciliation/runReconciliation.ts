@@ -11,26 +11,11 @@ import {recountSchools} from './recountSchools';
 import {recountSettlements} from './recountSettlements';
 import {recountDraws, recountTickets} from './recountTickets';
 import {saveResult} from './results';
+import {WALKER_RANGES} from './walkerRanges';
 
-export const RECOUNT_BATCH_SIZE = 200;
+type Recount = (snapshot: Database) => AsyncIterable<Difference>;
 
 const CITY_RECOUNTS = [recountSettlements, recountSchools, recountDraws];
-
-async function findNextBatch(db: Database, previousId?: string) {
-  const query = db
-    .selectFrom('walkers')
-    .select('id')
-    .orderBy('id')
-    .limit(RECOUNT_BATCH_SIZE);
-  const walkers = await (
-    previousId ? query.where('id', '>', previousId) : query
-  ).execute();
-  const firstId = walkers.at(0)?.id;
-  const lastId = walkers.at(-1)?.id;
-  return firstId && lastId
-    ? {firstId, lastId, walkerCount: walkers.length}
-    : undefined;
-}
 
 /**
  * Recounts everything, passes each difference to `onDifference` and saves the result. Both sides of
@@ -42,32 +27,29 @@ export async function runReconciliation(
 ): Promise<ReconciliationResult> {
   const storedDifferences: Difference[] = [];
   let differenceCount = 0;
-  let walkerCount = 0;
+  const {walkerCount} = await db
+    .selectFrom('walkers')
+    .select(eb => eb.fn.countAll<number>().as('walkerCount'))
+    .executeTakeFirstOrThrow();
 
-  async function runRecount(
-    recount: (snapshot: Database) => Promise<Difference[]>,
-  ): Promise<void> {
-    for (const difference of await runBackgroundScan(db, recount)) {
-      differenceCount += 1;
-      if (differenceCount <= MAX_STORED_DIFFERENCES) {
-        storedDifferences.push(difference);
+  function runRecount(recount: Recount): Promise<void> {
+    return runBackgroundScan(db, async snapshot => {
+      for await (const difference of recount(snapshot)) {
+        differenceCount += 1;
+        if (differenceCount <= MAX_STORED_DIFFERENCES) {
+          storedDifferences.push(difference);
+        }
+        onDifference?.(difference);
       }
-      onDifference?.(difference);
-    }
+    });
   }
 
   for (const recount of CITY_RECOUNTS) {
     await runRecount(recount);
   }
-  let nextBatch = await findNextBatch(db);
-  while (nextBatch) {
-    const batch = nextBatch;
-    await runRecount(async snapshot => [
-      ...(await recountPoints(snapshot, batch)),
-      ...(await recountTickets(snapshot, batch)),
-    ]);
-    walkerCount += batch.walkerCount;
-    nextBatch = await findNextBatch(db, batch.lastId);
+  for (const range of WALKER_RANGES) {
+    await runRecount(snapshot => recountPoints(snapshot, range));
+    await runRecount(snapshot => recountTickets(snapshot, range));
   }
 
   const result = {
