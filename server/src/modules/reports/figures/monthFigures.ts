@@ -48,9 +48,14 @@ async function listActivityGroups(
     ),
     totals as (
       select walker_id, sum(steps) as steps, count(*) as day_count
-      from daily_steps join members using (walker_id)
-      where date >= ${month} and date < ${nextMonth} and date < ${today} and date >= sign_up_date
+      from daily_steps
+      where date >= ${month} and date < ${nextMonth} and date < ${today}
         and steps > 0 and steps < ${IMPLAUSIBLE_DAILY_STEPS}
+        -- The lower bound keeps the hash table to the recent sign-ups.
+        and not exists (
+          select from walkers
+          where id = walker_id and created_at >= ${getDayStart(month)} and date < ${buildJapanDateSql('createdAt')}
+        )
       group by walker_id
     )
     select
