@@ -1,5 +1,4 @@
 import type {PointSummary} from '@michikusa/core/contract/points';
-import {isExpiryWarningPeriod} from '@michikusa/core/rules/calendar';
 import {POINTS_PER_TICKET} from '@michikusa/core/rules/tickets';
 import Heart from 'iconsax-react-nativejs/dist/esm/Heart';
 import {useTranslation} from 'react-i18next';
@@ -10,32 +9,27 @@ import {PillButton} from '../../../components/buttons/PillButton';
 import {Card} from '../../../components/cards/Card';
 import {Figure} from '../../../components/Figure';
 import {useAppNavigation} from '../../../navigation/useAppNavigation';
-import {getUnexpiredBalance} from '../../../utils/helpers/balance';
 import {formatInteger} from '../../../utils/helpers/numbers';
 import {useDateFormat} from '../../../utils/hooks/common/useDateFormat';
 import {useToday} from '../../../utils/hooks/common/useToday';
-import {useStandingDonation} from '../../../utils/hooks/impact/useStandingDonation';
+import {useExpiringBalance} from '../../../utils/hooks/points/useExpiringBalance';
 import {EarningGuideButton} from './EarningGuideButton';
 
 export function WalletCard({summary}: {summary: PointSummary}) {
   const {t} = useTranslation();
   const navigation = useAppNavigation();
   const {formatDate} = useDateFormat();
-  const today = useToday();
-  const balance = getUnexpiredBalance(summary, today);
-  const hasStandingDonation = useStandingDonation().data?.isEnabled;
+  const {balance, hasStandingDonation, isUrgent} = useExpiringBalance(
+    summary,
+    useToday(),
+  );
   const deadlineMessage = t(
     hasStandingDonation ? 'give.wallet.standingDate' : 'give.wallet.deadline',
     {date: formatDate(summary.expiresOn)},
   );
 
   return (
-    <Card
-      className="gap-4"
-      isUrgent={
-        balance > 0 && !hasStandingDonation && isExpiryWarningPeriod(today)
-      }
-    >
+    <Card className="gap-4" isUrgent={isUrgent}>
       <Glow hue="violet" origin="topLeft" />
       <Glow hue="lime" origin="bottomRight" />
       <View className="items-center gap-1 pb-2 pt-6">

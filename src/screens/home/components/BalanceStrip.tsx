@@ -1,8 +1,5 @@
 import type {PointSummary} from '@michikusa/core/contract/points';
-import {
-  isExpiryWarningPeriod,
-  type IsoDate,
-} from '@michikusa/core/rules/calendar';
+import type {IsoDate} from '@michikusa/core/rules/calendar';
 import ArrowRight2 from 'iconsax-react-nativejs/dist/esm/ArrowRight2';
 import Coin from 'iconsax-react-nativejs/dist/esm/Coin';
 import {useTranslation} from 'react-i18next';
@@ -14,10 +11,9 @@ import {Card} from '../../../components/cards/Card';
 import {Figure} from '../../../components/Figure';
 import {IconDisc} from '../../../components/IconDisc';
 import {useAppNavigation} from '../../../navigation/useAppNavigation';
-import {getUnexpiredBalance} from '../../../utils/helpers/balance';
 import {formatInteger} from '../../../utils/helpers/numbers';
 import {useDateFormat} from '../../../utils/hooks/common/useDateFormat';
-import {useStandingDonation} from '../../../utils/hooks/impact/useStandingDonation';
+import {useExpiringBalance} from '../../../utils/hooks/points/useExpiringBalance';
 
 export function BalanceStrip({
   summary,
@@ -29,15 +25,15 @@ export function BalanceStrip({
   const {t} = useTranslation();
   const navigation = useAppNavigation();
   const {formatDate} = useDateFormat();
-  const balance = getUnexpiredBalance(summary, date);
-  const hasStandingDonation = useStandingDonation().data?.isEnabled;
+  const {balance, hasStandingDonation, isUrgent} = useExpiringBalance(
+    summary,
+    date,
+  );
 
   return (
     <Card
       className="gap-2"
-      isUrgent={
-        balance > 0 && !hasStandingDonation && isExpiryWarningPeriod(date)
-      }
+      isUrgent={isUrgent}
       onPress={() => navigation.navigate('Tabs', {screen: 'Give'})}
     >
       <Glow hue="violet" />
