@@ -1,10 +1,11 @@
 import {
+  useCallback,
   useDeferredValue,
   useMemo,
   type ReactElement,
   type ReactNode,
 } from 'react';
-import {FlatList, StyleSheet, View} from 'react-native';
+import {FlatList, StyleSheet, View, type ListRenderItem} from 'react-native';
 import {ScreenFrame, type ScreenFrameProps} from './ScreenFrame';
 import {PAGE_GAP, useScrollProps, type RefreshProps} from './useScrollProps';
 
@@ -26,6 +27,8 @@ interface ListScreenProps<Item> extends ScreenFrameProps, RefreshProps {
   onEndReached?: () => void;
   /** Lower it where the first screen has room for few rows. */
   initialRowCount?: number;
+  /** Rows that scrolling mounts in one task. Lower it for large rows. */
+  rowsPerBatch?: number;
 }
 
 type RowProps<Item> = Pick<ListScreenProps<Item>, 'renderItem'> & {
@@ -52,6 +55,7 @@ export function ListScreen<Item>({
   listFooter,
   onEndReached,
   initialRowCount = 10,
+  rowsPerBatch = 3,
   onRefresh,
   ...frameProps
 }: ListScreenProps<Item>) {
@@ -59,6 +63,12 @@ export function ListScreen<Item>({
   // The first rows mount after the content above them, in a render that React slices into short tasks.
   const hasItems = Boolean(items?.length);
   const areRowsPending = !useDeferredValue(hasItems, false) && hasItems;
+  const renderRow = useCallback<ListRenderItem<Item>>(
+    ({item, index}) => (
+      <MemoizedRow item={item} index={index} renderItem={renderItem} />
+    ),
+    [renderItem],
+  );
   return (
     <ScreenFrame {...frameProps}>
       <FlatList
@@ -69,9 +79,7 @@ export function ListScreen<Item>({
         ]}
         data={areRowsPending ? undefined : items}
         keyExtractor={getItemKey}
-        renderItem={({item, index}) => (
-          <MemoizedRow item={item} index={index} renderItem={renderItem} />
-        )}
+        renderItem={renderRow}
         ItemSeparatorComponent={RowSeparator}
         ListHeaderComponentStyle={styles.header}
         ListHeaderComponent={<View className="gap-4">{children}</View>}
@@ -80,7 +88,7 @@ export function ListScreen<Item>({
         onEndReached={areRowsPending ? undefined : onEndReached}
         initialNumToRender={initialRowCount}
         windowSize={5}
-        maxToRenderPerBatch={3}
+        maxToRenderPerBatch={rowsPerBatch}
         updateCellsBatchingPeriod={25}
       />
     </ScreenFrame>

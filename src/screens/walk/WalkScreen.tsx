@@ -26,6 +26,8 @@ export function WalkScreen() {
       items={rows}
       getItemKey={row => String(row.key)}
       renderItem={row => row}
+      initialRowCount={3}
+      rowsPerBatch={1}
       onRefresh={query.refetch}
     >
       <TopTabs

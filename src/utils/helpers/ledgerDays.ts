@@ -1,7 +1,7 @@
 import type {LedgerEntry} from '@michikusa/core/contract/points';
 import type {IsoDate} from '@michikusa/core/rules/calendar';
 
-interface LedgerDay {
+export interface LedgerDay {
   key: string;
   date: IsoDate;
   entries: LedgerEntry[];

@@ -1,4 +1,5 @@
 import type {LedgerEntry} from '@michikusa/core/contract/points';
+import {memo} from 'react';
 import {useTranslation} from 'react-i18next';
 import {View} from 'react-native';
 import {AppText} from '../../../components/AppText';
@@ -11,7 +12,10 @@ interface LedgerRowProps {
   hasDate?: boolean;
 }
 
-export function LedgerRow({entry, hasDate = false}: LedgerRowProps) {
+export const LedgerRow = memo(function LedgerRow({
+  entry,
+  hasDate = false,
+}: LedgerRowProps) {
   const {t} = useTranslation();
   const {formatDay} = useDateFormat();
   const {kind, label, amount, date} = entry;
@@ -42,4 +46,4 @@ export function LedgerRow({entry, hasDate = false}: LedgerRowProps) {
       />
     </View>
   );
-}
+});

@@ -1,5 +1,6 @@
 import type {Reward} from '@michikusa/core/contract/rewards';
 import Gift from 'iconsax-react-nativejs/dist/esm/Gift';
+import {memo} from 'react';
 import {useTranslation} from 'react-i18next';
 import {View} from 'react-native';
 import {AppText} from '../../../components/AppText';
@@ -14,7 +15,10 @@ interface RewardCardProps {
   className?: string;
 }
 
-export function RewardCard({reward, className = ''}: RewardCardProps) {
+export const RewardCard = memo(function RewardCard({
+  reward,
+  className = '',
+}: RewardCardProps) {
   const {t} = useTranslation();
   const navigation = useAppNavigation();
   const {formatDateTime} = useDateFormat();
@@ -33,4 +37,4 @@ export function RewardCard({reward, className = ''}: RewardCardProps) {
       <RewardTags reward={reward} />
     </Card>
   );
-}
+});

@@ -1,5 +1,6 @@
 import type {CourseSummary} from '@michikusa/core/contract/courses';
 import Routing from 'iconsax-react-nativejs/dist/esm/Routing';
+import {memo} from 'react';
 import {useTranslation} from 'react-i18next';
 import {useAppNavigation} from '../../../navigation/useAppNavigation';
 import {useAreaName} from '../../../utils/hooks/city/useAreaName';
@@ -14,7 +15,11 @@ interface CourseCardProps {
   isOnShelf?: boolean;
 }
 
-export function CourseCard({course, number, isOnShelf}: CourseCardProps) {
+export const CourseCard = memo(function CourseCard({
+  course,
+  number,
+  isOnShelf,
+}: CourseCardProps) {
   const {t} = useTranslation();
   const navigation = useAppNavigation();
   const {formatDistance, formatWalkingTime} = useWalkFormat();
@@ -37,4 +42,4 @@ export function CourseCard({course, number, isOnShelf}: CourseCardProps) {
       <CourseTags course={course} />
     </CoverCard>
   );
-}
+});

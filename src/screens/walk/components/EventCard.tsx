@@ -1,6 +1,7 @@
 import type {EventSummary} from '@michikusa/core/contract/events';
 import Calendar from 'iconsax-react-nativejs/dist/esm/Calendar';
 import Verify from 'iconsax-react-nativejs/dist/esm/Verify';
+import {memo} from 'react';
 import {useAppNavigation} from '../../../navigation/useAppNavigation';
 import {useEventPeriod} from '../../../utils/hooks/events/useEventPeriod';
 import {CoverCard} from './CoverCard';
@@ -12,7 +13,10 @@ interface EventCardProps {
   isOnShelf?: boolean;
 }
 
-export function EventCard({event, isOnShelf}: EventCardProps) {
+export const EventCard = memo(function EventCard({
+  event,
+  isOnShelf,
+}: EventCardProps) {
   const navigation = useAppNavigation();
   const {shortPeriod} = useEventPeriod(event);
   return (
@@ -29,4 +33,4 @@ export function EventCard({event, isOnShelf}: EventCardProps) {
       <EventTags event={event} />
     </CoverCard>
   );
-}
+});

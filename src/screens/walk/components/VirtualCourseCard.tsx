@@ -1,5 +1,6 @@
 import type {VirtualCourseSummary} from '@michikusa/core/contract/courses';
 import Global from 'iconsax-react-nativejs/dist/esm/Global';
+import {memo} from 'react';
 import {useTranslation} from 'react-i18next';
 import {useAppNavigation} from '../../../navigation/useAppNavigation';
 import {useWalkFormat} from '../../../utils/hooks/courses/useWalkFormat';
@@ -12,7 +13,10 @@ interface VirtualCourseCardProps {
   isOnShelf?: boolean;
 }
 
-export function VirtualCourseCard({course, isOnShelf}: VirtualCourseCardProps) {
+export const VirtualCourseCard = memo(function VirtualCourseCard({
+  course,
+  isOnShelf,
+}: VirtualCourseCardProps) {
   const {t} = useTranslation();
   const navigation = useAppNavigation();
   const {formatDistance} = useWalkFormat();
@@ -32,4 +36,4 @@ export function VirtualCourseCard({course, isOnShelf}: VirtualCourseCardProps) {
       <CourseTags course={course} />
     </CoverCard>
   );
-}
+});

@@ -3,6 +3,7 @@ import {useIsFocused} from '@react-navigation/native';
 import {infiniteQueryOptions, useInfiniteQuery} from '@tanstack/react-query';
 import {useEffect} from 'react';
 import type {Api} from '../../../ports/api';
+import {groupEntriesByDate} from '../../helpers/ledgerDays';
 import {useRuntime} from '../common/useRuntime';
 
 function buildLedgerQuery(api: Api, filter: LedgerFilter) {
@@ -40,7 +41,9 @@ export function useLedger(filter: LedgerFilter) {
 
   return useInfiniteQuery({
     ...buildLedgerQuery(api, filter),
-    select: data => data.pages.flatMap(page => page.entries),
+    // Selected data is structurally shared, so a new page leaves the earlier days' cards memoized.
+    select: data =>
+      groupEntriesByDate(data.pages.flatMap(page => page.entries)),
     subscribed: useIsFocused(),
   });
 }
