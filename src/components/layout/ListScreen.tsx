@@ -55,7 +55,7 @@ export function ListScreen<Item>({
   listFooter,
   onEndReached,
   initialRowCount = 10,
-  rowsPerBatch = 3,
+  rowsPerBatch = 2,
   onRefresh,
   ...frameProps
 }: ListScreenProps<Item>) {

@@ -85,6 +85,7 @@ export function WeightScreen() {
       getItemKey={entry => entry.date}
       renderItem={renderWeightRow}
       initialRowCount={2}
+      rowsPerBatch={1}
       onRefresh={refreshRecords}
       footer={
         <PillButton
