@@ -44,6 +44,11 @@ function truncateLabel(label: string): string {
     : label;
 }
 
+/** Recharts lays out in pixels, so the browser's text size is applied here. */
+function convertRemToPixels(rem: number): number {
+  return rem * parseFloat(getComputedStyle(document.documentElement).fontSize);
+}
+
 export default function ReportChart({
   title,
   table,
@@ -55,7 +60,8 @@ export default function ReportChart({
   const hasRows = shape === 'rows';
   const hasLegend = hues.length > 1;
   const formatFigure = useFigureFormatter();
-  const textStyle = {fill: palette.text.secondary, fontSize: 12};
+  const fontSize = convertRemToPixels(0.75);
+  const textStyle = {fill: palette.text.secondary, fontSize};
   const axisProps = {tick: textStyle, tickLine: false, axisLine: false};
   const plotHeight = hasRows
     ? table.rows.length * (hues.length * BAR_THICKNESS + ROW_GAP) + ROW_GAP
@@ -115,7 +121,10 @@ export default function ReportChart({
         height={plotHeight + (hasLegend ? LEGEND_HEIGHT : 0)}
         data={table.rows}
         layout={hasRows ? 'vertical' : 'horizontal'}
-        margin={{top: 8, right: hasRows ? 80 : 32}}
+        margin={{
+          top: convertRemToPixels(0.5),
+          right: convertRemToPixels(hasRows ? 5 : 2),
+        }}
         barGap={2}
       >
         {hasRows ? (
@@ -164,7 +173,7 @@ export default function ReportChart({
             background: palette.background.paper,
             borderColor: palette.divider,
             borderRadius: 16,
-            fontSize: 14,
+            fontSize: '0.875rem',
           }}
         />
         {hasLegend && (
@@ -172,7 +181,7 @@ export default function ReportChart({
             iconType="circle"
             iconSize={10}
             itemSorter={null}
-            labelStyle={{color: palette.text.secondary, fontSize: 12}}
+            labelStyle={{color: palette.text.secondary, fontSize}}
           />
         )}
         {hues.map(renderSeries)}
