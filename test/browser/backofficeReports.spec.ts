@@ -40,7 +40,7 @@ test("a report's chart, table and CSV hide the same small cell", async ({
 
   const [download] = await Promise.all([
     page.waitForEvent('download'),
-    clickLink(card, 'CSV'),
+    clickButton(card, 'CSV'),
   ]);
   const rows = parseCsvRows(await readFile(await download.path(), 'utf8'));
   expect(rows).toEqual(

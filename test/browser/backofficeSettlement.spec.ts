@@ -63,11 +63,25 @@ test('an approved settlement downloads as CSV', async ({page, server}) => {
   await openBackoffice(page, server, {path: '/settlements/2026'});
   const [download] = await Promise.all([
     page.waitForEvent('download'),
-    clickLink(page, 'CSVをダウンロード'),
+    clickButton(page, 'CSVをダウンロード'),
   ]);
+  expect(download.suggestedFilename()).toBe('settlement-2026-approved.csv');
   expect(await readFile(await download.path(), 'utf8')).toContain(
     '2026,確定,,桜台小学校,受付中,1,30000,0,,3500',
   );
+});
+
+test("a refused download shows the server's reason", async ({page, server}) => {
+  await settleYear(server);
+  await openBackoffice(page, server, {path: '/settlements/2026'});
+  await page.route('**/settlements/2026/csv*', route =>
+    route.fulfill({
+      status: 429,
+      json: {code: 'rate_limited', message: 'Too many requests'},
+    }),
+  );
+  await clickButton(page, 'CSVをダウンロード');
+  await expect(page.getByText('操作の回数が多すぎます')).toBeVisible();
 });
 
 test('statements print one page per school, without the console', async ({

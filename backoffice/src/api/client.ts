@@ -58,10 +58,15 @@ function isErrorCode(code: string): code is ErrorCode {
   return code in ERROR_STATUSES;
 }
 
-function throwApiError(error: unknown): never {
-  const {data} = errorResponseSchema.safeParse(
-    axios.isAxiosError(error) ? error.response?.data : undefined,
-  );
+async function readErrorBody({response}: AxiosError): Promise<unknown> {
+  const body = response?.data;
+  return body instanceof Blob && body.type.startsWith('application/json')
+    ? JSON.parse(await body.text())
+    : body;
+}
+
+async function throwApiError(error: AxiosError): Promise<never> {
+  const {data} = errorResponseSchema.safeParse(await readErrorBody(error));
   throw data && isErrorCode(data.code)
     ? createTranslatedError(data.code, data.details)
     : new ApiError(
@@ -70,18 +75,25 @@ function throwApiError(error: unknown): never {
       );
 }
 
+function buildRequestConfig(
+  route: RouteDefinition,
+  {params, query, body}: UntypedRequest,
+) {
+  return {
+    method: route.method,
+    url: buildPath(route, params),
+    params: query,
+    data: body,
+  };
+}
+
 /** Call this directly only to upload a `File` or `FormData` as `body`; otherwise use `createApi`. */
 export async function sendRequest<Route extends RouteDefinition>(
   route: Route,
-  {params, query, body}: UntypedRequest,
+  request: UntypedRequest,
 ): Promise<RouteResponse<Route>> {
   const response = await httpClient
-    .request({
-      method: route.method,
-      url: buildPath(route, params),
-      params: query,
-      data: body,
-    })
+    .request(buildRequestConfig(route, request))
     .catch(throwApiError);
   return response.data;
 }
@@ -91,9 +103,13 @@ export function createApi<Routes extends RouteGroup>(routes: Routes) {
   return createRouteClient(routes, sendRequest);
 }
 
-export function buildRouteUrl(
-  route: RouteDefinition,
-  {params, query}: UntypedRequest,
-): string {
-  return httpClient.getUri({url: buildPath(route, params), params: query});
+/** Has no timeout, because a large export streams for minutes. */
+export function fetchBlob(route: RouteDefinition, request: UntypedRequest) {
+  return httpClient
+    .request<Blob>({
+      ...buildRequestConfig(route, request),
+      responseType: 'blob',
+      timeout: 0,
+    })
+    .catch(throwApiError);
 }

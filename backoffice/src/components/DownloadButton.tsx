@@ -2,8 +2,9 @@ import type {RouteDefinition} from '@michikusa/core/contract/route';
 import type {UntypedRequest} from '@michikusa/core/contract/routeClient';
 import FileDownloadOutlined from '@mui/icons-material/FileDownloadOutlined';
 import {Button} from '@mui/material';
-import {useTranslate} from 'react-admin';
-import {buildRouteUrl} from '../api/client';
+import {useMutation} from '@tanstack/react-query';
+import {useNotify, useTranslate} from 'react-admin';
+import {downloadFile} from '../api/downloadFile';
 
 interface DownloadButtonProps extends Omit<UntypedRequest, 'body'> {
   route: RouteDefinition;
@@ -16,12 +17,18 @@ export function DownloadButton({
   ...request
 }: DownloadButtonProps) {
   const translate = useTranslate();
+  const notify = useNotify();
+  const download = useMutation({
+    mutationFn: () => downloadFile(route, request),
+    onError: error => notify(error.message, {type: 'error'}),
+  });
   return (
     <Button
-      download
       variant="outlined"
-      href={buildRouteUrl(route, request)}
       startIcon={<FileDownloadOutlined />}
+      loading={download.isPending}
+      loadingPosition="start"
+      onClick={() => download.mutate()}
     >
       {translate(label)}
     </Button>

@@ -1,20 +1,14 @@
+import {staffPrizeRoutes} from '@michikusa/core/contract/staff/draws';
 import FileDownloadOutlined from '@mui/icons-material/FileDownloadOutlined';
-import {downloadCSV, useListContext, useTranslate} from 'react-admin';
+import {useListContext} from 'react-admin';
+import {downloadFile} from '../../api/downloadFile';
 import {ConfirmButton} from '../../forms/actionButtons';
 import {useLanguage} from '../../i18n/useLanguage';
-import {prizeApi} from './drawApi';
 
-/** Not a link, because the export locks addresses and the list must reload after it. */
+/** Asks first and reloads the list afterwards, because the export locks the addresses. */
 export function DispatchListButton() {
-  const translate = useTranslate();
   const language = useLanguage();
   const {filterValues, total} = useListContext();
-
-  async function downloadDispatchList() {
-    const csv = await prizeApi.exportCsv({body: {...filterValues, language}});
-    // Decoding the reply removed the byte order mark that Excel needs.
-    downloadCSV(`\ufeff${csv}`, translate('prizes.exportFileName'));
-  }
 
   return (
     <ConfirmButton
@@ -27,7 +21,11 @@ export function DispatchListButton() {
         startIcon: <FileDownloadOutlined />,
         disabled: !total,
       }}
-      onConfirm={downloadDispatchList}
+      onConfirm={() =>
+        downloadFile(staffPrizeRoutes.exportCsv, {
+          body: {...filterValues, language},
+        })
+      }
     />
   );
 }
