@@ -23,6 +23,7 @@ const LEGEND_HEIGHT = 32;
 const BAR_THICKNESS = 18;
 const ROW_GAP = 14;
 const MAX_LABEL_LENGTH = 16;
+const DEFAULT_ROOT_FONT_SIZE = 16;
 
 export interface ChartStyle {
   shape: 'columns' | 'line' | 'rows';
@@ -45,8 +46,9 @@ function truncateLabel(label: string): string {
 }
 
 /** Recharts lays out in pixels, so the browser's text size is applied here. */
-function convertRemToPixels(rem: number): number {
-  return rem * parseFloat(getComputedStyle(document.documentElement).fontSize);
+function getTextScale(): number {
+  const {fontSize} = getComputedStyle(document.documentElement);
+  return parseFloat(fontSize) / DEFAULT_ROOT_FONT_SIZE;
 }
 
 export default function ReportChart({
@@ -60,7 +62,8 @@ export default function ReportChart({
   const hasRows = shape === 'rows';
   const hasLegend = hues.length > 1;
   const formatFigure = useFigureFormatter();
-  const fontSize = convertRemToPixels(0.75);
+  const textScale = getTextScale();
+  const fontSize = 12 * textScale;
   const textStyle = {fill: palette.text.secondary, fontSize};
   const axisProps = {tick: textStyle, tickLine: false, axisLine: false};
   const plotHeight = hasRows
@@ -98,7 +101,7 @@ export default function ReportChart({
         {...seriesProps}
         dataKey={(row: ReportRow) => row.values[index] ?? 0}
         minPointSize={1}
-        maxBarSize={hasRows ? BAR_THICKNESS : 28}
+        maxBarSize={hasRows ? BAR_THICKNESS * textScale : 28}
         radius={6}
       >
         <LabelList
@@ -118,13 +121,10 @@ export default function ReportChart({
         responsive
         accessibilityLayer={false}
         width="100%"
-        height={plotHeight + (hasLegend ? LEGEND_HEIGHT : 0)}
+        height={(plotHeight + (hasLegend ? LEGEND_HEIGHT : 0)) * textScale}
         data={table.rows}
         layout={hasRows ? 'vertical' : 'horizontal'}
-        margin={{
-          top: convertRemToPixels(0.5),
-          right: convertRemToPixels(hasRows ? 5 : 2),
-        }}
+        margin={{top: 8 * textScale, right: (hasRows ? 80 : 32) * textScale}}
         barGap={2}
       >
         {hasRows ? (
