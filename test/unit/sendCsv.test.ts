@@ -1,13 +1,27 @@
 import Fastify from 'fastify';
 import {expect, test} from 'vitest';
-import {sendCsv} from '../../server/src/http/sendCsv';
+import {CSV_BATCH_SIZE, sendCsv} from '../../server/src/http/sendCsv';
+
+async function exportRows(rows) {
+  const app = Fastify().get('/', (_request, reply) =>
+    sendCsv(reply, {fileName: 'list.csv', header: ['value'], rows}),
+  );
+  return (await app.inject('/')).body.split('\r\n').slice(1, -1);
+}
 
 async function exportCell(cell) {
-  const app = Fastify().get('/', (_request, reply) =>
-    sendCsv(reply, {fileName: 'list.csv', header: ['value'], rows: [[cell]]}),
-  );
-  return (await app.inject('/')).body.split('\r\n')[1];
+  return (await exportRows([[cell]]))[0];
 }
+
+test.for([0, CSV_BATCH_SIZE, 2 * CSV_BATCH_SIZE + 1])(
+  '%i rows are written as one line each',
+  async rowCount => {
+    const values = Array.from({length: rowCount}, (_value, index) =>
+      String(index),
+    );
+    expect(await exportRows(values.map(value => [value]))).toEqual(values);
+  },
+);
 
 test.for([
   '=1+1',
